@@ -1,0 +1,50 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  warning: { className: 'bg-highlight', color: 'on-highlight' },
+  neutral: { className: 'bg-surface', color: 'primary' },
+  danger: { className: 'bg-surface', color: 'danger' },
+} as const;
+
+type BannerProps = {
+  message: string;
+  icon?: IconName;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+};
+
+export function Banner({
+  message,
+  icon = 'alert-circle',
+  tone = 'warning',
+  action,
+  className = '',
+}: BannerProps) {
+  const { className: toneClassName, color } = TONES[tone];
+  return (
+    <View
+      aria-live="polite"
+      className={`min-h-11 flex-row items-center gap-2.5 rounded-xl px-3 ${toneClassName} ${className}`}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Text variant="secondary" color={color} className="flex-1 py-2.5">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={action.onPress}
+          className="min-h-11 max-w-[45%] justify-center active:opacity-60"
+        >
+          <Text variant="label" color={color} className="font-semibold">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+
+/** A virtualised list for a `Sheet` with `hasList`. */
+export function SheetList<Item>(props: FlashListProps<Item>) {
+  const ScrollComponent = useBottomSheetScrollableCreator();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={ScrollComponent}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useThemeColors } from '../../hooks/useThemeColors';
+import { FieldFrame } from './FieldFrame';
+
+type TextFieldProps = TextInputProps & { label: string; error?: string; ref?: Ref<TextInput> };
+
+export function TextField({ label, error, onFocus, onBlur, ...props }: TextFieldProps) {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={label} error={error} isFocused={isFocused}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.secondary}
+        selectionColor={colors.accent}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        className="max-h-40 min-h-7 p-0 text-[16px] text-primary outline-none"
+        {...props}
+      />
+    </FieldFrame>
+  );
+}
