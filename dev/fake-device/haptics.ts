@@ -1,0 +1,5 @@
+import type { HapticsAdapter } from '../../src/device/haptics';
+
+export function createFakeHaptics() {
+  return { playTick: jest.fn() } satisfies HapticsAdapter;
+}

@@ -1,0 +1,4 @@
+export type HapticsAdapter = {
+  /** Confirms a long-press or the start of a drag. */
+  playTick: () => void;
+};
