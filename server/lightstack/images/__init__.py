@@ -1,0 +1,1 @@
+"""Image inspection and conversion. Independent of Flask, the database and the connectors."""

@@ -1,0 +1,78 @@
+"""Re-encoded copies of an image. The source file is never changed."""
+
+from io import BytesIO
+from pathlib import Path
+
+from PIL import Image, ImageCms, ImageOps
+from PIL.ExifTags import IFD, Base
+
+from lightstack.images.decoder import decode_pixels, open_image
+
+_THUMBNAIL_QUALITY = 85
+_MAX_JPEG_EXIF_BYTES = 65533
+_SRGB_PROFILE = ImageCms.createProfile("sRGB")
+
+
+def convert_to_jpeg(source_path: Path, output_path: Path) -> None:
+    """Write an upright, maximum-quality JPEG with the source's EXIF, XMP and colour profile."""
+    with open_image(source_path) as image:
+        decode_pixels(image)
+        ImageOps.exif_transpose(image, in_place=True)
+        _flatten_to_rgb(image).save(
+            output_path,
+            "JPEG",
+            quality=100,
+            subsampling="4:4:4",
+            exif=_serialise_exif(image),
+            xmp=image.info.get("xmp"),
+            icc_profile=image.info.get("icc_profile"),
+        )
+
+
+def create_thumbnail(source_path: Path, max_edge: int) -> bytes:
+    """Return an upright sRGB JPEG without metadata, at most `max_edge` pixels on each side."""
+    with open_image(source_path) as image:
+        image.draft(None, (max_edge, max_edge))
+        decode_pixels(image)
+        ImageOps.exif_transpose(image, in_place=True)
+        thumbnail = _convert_to_srgb(image)
+        thumbnail.thumbnail((max_edge, max_edge), Image.Resampling.LANCZOS)
+        thumbnail.info.clear()
+        output = BytesIO()
+        thumbnail.save(output, "JPEG", quality=_THUMBNAIL_QUALITY)
+        return output.getvalue()
+
+
+def _serialise_exif(image: Image.Image) -> bytes:
+    """A JPEG holds EXIF in one 64 KB segment; the maker note is the only tag that outgrows it."""
+    exif = image.getexif()
+    if len(exif.tobytes()) > _MAX_JPEG_EXIF_BYTES:
+        exif.get_ifd(IFD.Exif).pop(Base.MakerNote, None)
+    return exif.tobytes()
+
+
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
+    icc_profile = image.info.get("icc_profile")
+    if not icc_profile:
+        return _flatten_to_rgb(image)
+    source = image if image.mode in ("CMYK", "L") else _flatten_to_rgb(image)
+    try:
+        converted = ImageCms.profileToProfile(
+            source, BytesIO(icc_profile), _SRGB_PROFILE, outputMode="RGB"
+        )
+    except ImageCms.PyCMSError:
+        # Viewers ignore a damaged profile too.
+        converted = None
+    return converted or _flatten_to_rgb(source)
+
+
+def _flatten_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "RGB":
+        return image
+    if image.mode.startswith("I;16"):
+        # convert() clips 16-bit samples instead of scaling them.
+        return image.convert("I").point(lambda sample: sample / 257).convert("RGB")
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
