@@ -1,0 +1,1 @@
+"""Simulators of the services, each speaking its real protocol. See docs/server/simulators.md."""
