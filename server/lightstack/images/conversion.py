@@ -37,9 +37,8 @@ def create_thumbnail(source_path: Path, max_edge: int) -> bytes:
         ImageOps.exif_transpose(image, in_place=True)
         thumbnail = _convert_to_srgb(image)
         thumbnail.thumbnail((max_edge, max_edge), Image.Resampling.LANCZOS)
-        thumbnail.info.clear()
         output = BytesIO()
-        thumbnail.save(output, "JPEG", quality=_THUMBNAIL_QUALITY)
+        thumbnail.save(output, "JPEG", quality=_THUMBNAIL_QUALITY, comment=b"")
         return output.getvalue()
 
 

@@ -19,7 +19,7 @@ from lightstack.images.exif_values import (
 )
 
 _TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
-_EXIF_PARSER_ERRORS = (OSError, ValueError, TypeError, KeyError, SyntaxError, struct.error)
+_EXIF_PARSER_ERRORS = (OSError, ValueError, TypeError, LookupError, SyntaxError, struct.error)
 
 Tags = Mapping[int, object]
 
