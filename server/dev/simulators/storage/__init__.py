@@ -1,0 +1,1 @@
+"""What the simulators of the six storage services share."""
