@@ -78,6 +78,7 @@ class UploadRequest:
     destination_id: str | None = None
     taken_at: datetime | None = None
     is_taken_at_in_file: bool = True
+    embedded_keywords: Sequence[str] = ()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -112,7 +113,10 @@ class UploadFinder(Protocol):
 @runtime_checkable
 class UploadFinisher(Protocol):
     def finish_upload(self, account: RemoteAccount, photo_id: str, request: UploadRequest) -> None:
-        """Apply what the upload call could not carry, and remove any temporary marker."""
+        """Apply what the upload call could not carry, and remove any temporary marker.
+
+        `request.file.path` no longer exists.
+        """
 
 
 @runtime_checkable

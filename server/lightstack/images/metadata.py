@@ -17,6 +17,7 @@ from lightstack.images.exif_values import (
     parse_text,
     parse_utc_offset,
 )
+from lightstack.images.keywords import read_keywords
 
 _TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
 _EXIF_PARSER_ERRORS = (OSError, ValueError, TypeError, LookupError, SyntaxError, struct.error)
@@ -36,6 +37,7 @@ class ImageMetadata:
     lon: float | None = None
     may_contain_location: bool = True
     """False only when no other reader could find a location in the file either."""
+    keywords: tuple[str, ...] = ()
     make: str | None = None
     model: str | None = None
     lens: str | None = None
@@ -70,6 +72,7 @@ def _build_metadata(image: Image.Image, tags: Tags, gps_tags: Tags) -> ImageMeta
         lat=lat,
         lon=lon,
         may_contain_location=_may_contain_location(image, tags),
+        keywords=read_keywords(image),
         make=parse_text(tags.get(Base.Make)),
         model=parse_text(tags.get(Base.Model)),
         lens=parse_text(tags.get(Base.LensModel)),
