@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { MAX_DEGREES } from '../../utils/coordinates';
+import { formatNumber } from '../../utils/formatNumber';
+import { PRIVACY_LEVELS } from './privacy';
+import { mergeTags, parseTags } from './tags';
+
+export const MAX_TITLE_LENGTH = 255;
+export const MAX_CAPTION_LENGTH = 10_000;
+export const MAX_TAG_LENGTH = 64;
+export const MAX_TAG_COUNT = 75;
+const TAG_PREVIEW_LENGTH = 20;
+
+/** Counts code points, as the server does: `length` would count an emoji twice. */
+function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+function buildTextSchema(name: string, maxLength: number) {
+  return z
+    .string()
+    .refine(
+      (text) => countCharacters(text) <= maxLength,
+      `The ${name} can have up to ${formatNumber(maxLength)} characters.`,
+    );
+}
+
+function buildDegreesSchema(name: string, maxDegrees: number) {
+  const message = `${name} must be between −${maxDegrees} and ${maxDegrees}.`;
+  return z.number().min(-maxDegrees, message).max(maxDegrees, message);
+}
+
+const locationSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.enum(['exif', 'none']) }),
+  z.object({
+    mode: z.literal('manual'),
+    lat: buildDegreesSchema('Latitude', MAX_DEGREES.lat),
+    lon: buildDegreesSchema('Longitude', MAX_DEGREES.lon),
+  }),
+]);
+
+const tagListSchema = z
+  .array(z.string())
+  .max(MAX_TAG_COUNT, `A photo can have up to ${MAX_TAG_COUNT} tags.`)
+  .superRefine((tags, context) => {
+    const longTag = tags.find((tag) => countCharacters(tag) > MAX_TAG_LENGTH);
+    if (!longTag) return;
+    const preview = [...longTag].slice(0, TAG_PREVIEW_LENGTH).join('');
+    context.addIssue(
+      `“${preview}…” is too long. A tag can have up to ${MAX_TAG_LENGTH} characters.`,
+    );
+  });
+
+/** `text` is typed but not yet a chip. It counts too, so that saving never drops the last tag. */
+const tagsSchema = z
+  .object({ chips: z.array(z.string()), text: z.string() })
+  .transform(({ chips, text }) => mergeTags(chips, parseTags(text)))
+  .pipe(tagListSchema);
+
+export const metadataSchema = z.object({
+  title: buildTextSchema('title', MAX_TITLE_LENGTH),
+  caption: buildTextSchema('caption', MAX_CAPTION_LENGTH),
+  tags: tagsSchema,
+  privacy: z.enum(PRIVACY_LEVELS),
+  albums: z.array(z.object({ id: z.string(), title: z.string() })),
+  newAlbumTitles: z.array(buildTextSchema('album name', MAX_TITLE_LENGTH)),
+  groups: z.array(z.object({ id: z.string(), name: z.string() })),
+  location: locationSchema,
+});
+
+export type MetadataInput = z.input<typeof metadataSchema>;
+export type Metadata = z.output<typeof metadataSchema>;
+export type AlbumReference = Metadata['albums'][number];
+export type GroupReference = Metadata['groups'][number];
+export type LocationChoice = Metadata['location'];
+
+export const EMPTY_METADATA: Metadata = {
+  title: '',
+  caption: '',
+  tags: [],
+  privacy: 'private',
+  albums: [],
+  newAlbumTitles: [],
+  groups: [],
+  location: { mode: 'exif' },
+};
+
+export function toMetadataInput(metadata: Metadata): MetadataInput {
+  return { ...metadata, tags: { chips: metadata.tags, text: '' } };
+}
