@@ -11,6 +11,7 @@ from lightstack.connectors.errors import ConnectorError, RequestRejectedError
 from lightstack.connectors.identity import RemoteAccount
 from lightstack.connectors.protocols import Connector
 from lightstack.connectors.records import Coordinates
+from lightstack.connectors.uploading import UploadFile
 from lightstack.images.formats import FORMATS_BY_MIME_TYPE
 
 STORAGE_CAPABILITIES = Capabilities(
@@ -102,16 +103,6 @@ class ChangePage:
 
 
 @dataclass(frozen=True, kw_only=True)
-class FileUpload:
-    """`directory_id` is None for the root directory."""
-
-    source_path: Path
-    name: str
-    mime_type: str
-    directory_id: str | None
-
-
-@dataclass(frozen=True, kw_only=True)
 class StoredFile:
     """`is_verified` is true when the service's hash was compared with the source's."""
 
@@ -135,12 +126,17 @@ class StorageConnector(Connector, Protocol):
     def download_file(self, account: RemoteAccount, file: RemoteFile, output_path: Path) -> None:
         """Stream the original into `output_path`."""
 
-    def upload_file(self, account: RemoteAccount, upload: FileUpload) -> StoredFile:
-        """Create a file without overwriting or renaming. Safe to repeat.
+    def store_file(
+        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
+    ) -> StoredFile:
+        """Create `file.name`, in the root for `directory_id=None`. Never overwrites or renames.
 
         When the name is taken, return the existing file if its content is identical, and raise
-        `NameConflictError` otherwise.
+        `NameConflictError` otherwise. A repeated call therefore creates no duplicate.
         """
+
+    def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
+        """Return the directory `name` in the root, creating it if it is absent."""
 
 
 def get_image_mime_type(file_name: str) -> str | None:

@@ -1,6 +1,5 @@
 """Streaming and verification of file content, shared by the storage connectors."""
 
-import hashlib
 from collections.abc import Iterator
 from contextlib import closing
 from pathlib import Path
@@ -12,7 +11,6 @@ from lightstack.connectors.http import translate_transport_errors
 
 MEBIBYTE = 1024 * 1024
 MAX_DOWNLOAD_BYTES = 200 * MEBIBYTE
-UPLOAD_TIMEOUT_SECONDS = 120.0
 
 
 def read_chunks(path: Path, chunk_size_bytes: int) -> Iterator[tuple[int, bytes]]:
@@ -26,11 +24,6 @@ def read_chunks(path: Path, chunk_size_bytes: int) -> Iterator[tuple[int, bytes]
 
 def format_content_range(offset: int, chunk: bytes, total_bytes: int) -> str:
     return f"bytes {offset}-{offset + len(chunk) - 1}/{total_bytes}"
-
-
-def compute_hex_digest(path: Path, algorithm: str) -> str:
-    with path.open("rb") as stream:
-        return hashlib.file_digest(stream, algorithm).hexdigest()
 
 
 def verify_hash(remote_hash: str | None, expected_hash: str) -> bool:
