@@ -57,6 +57,8 @@ class OAuth2Provider:
 
 
 class OAuth2Flow:
+    """A connector whose service issues refresh tokens can subclass this as a `TokenRefresher`."""
+
     def __init__(self, context: ConnectorContext, provider: OAuth2Provider) -> None:
         self._context = context
         self._provider = provider

@@ -21,6 +21,9 @@ STORAGE_CAPABILITIES = Capabilities(
     ),
 )
 
+# The values of `max_edge` that `get_thumbnail` receives.
+RENDITION_EDGES = (640, 1024, 2048)
+
 _MIME_TYPES_BY_EXTENSION = {
     extension: mime_type
     for mime_type, image_format in FORMATS_BY_MIME_TYPE.items()
