@@ -7,6 +7,8 @@ const SIGNATURES: [mimeType: string, pattern: RegExp][] = [
   ['image/png', /^89504e470d0a1a0a/],
   ['image/gif', /^474946383[79]61/],
   ['image/webp', /^52494646.{8}57454250/],
+  ['image/bmp', /^424d.{8}00000000/],
+  ['image/x-dcraw', /^49492a00100000004352/],
   ['image/tiff', /^(49492a00|4d4d002a)/],
 ];
 

@@ -1,0 +1,42 @@
+import type { Clock } from '../../../src/services/uploads/clock';
+
+export type FakeClock = Clock & {
+  /** Fires the timers that fall due, in order, and lets their promises settle. */
+  advanceTime(durationMs: number): Promise<void>;
+  countTimers(): number;
+};
+
+export function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function createFakeClock(startTime = 0): FakeClock {
+  const timers = new Set<{ time: number; callback: () => void }>();
+  let currentTime = startTime;
+
+  const findDueTimer = (endTime: number) =>
+    [...timers]
+      .filter(({ time }) => time <= endTime)
+      .sort((first, second) => first.time - second.time)[0];
+
+  return {
+    now: () => currentTime,
+    countTimers: () => timers.size,
+    startTimer(callback, delayMs) {
+      const timer = { time: currentTime + delayMs, callback };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    },
+    async advanceTime(durationMs) {
+      const endTime = currentTime + durationMs;
+      await flushPromises();
+      for (let timer = findDueTimer(endTime); timer; timer = findDueTimer(endTime)) {
+        timers.delete(timer);
+        currentTime = Math.max(currentTime, timer.time);
+        timer.callback();
+        await flushPromises();
+      }
+      currentTime = endTime;
+    },
+  };
+}

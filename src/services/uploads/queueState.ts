@@ -1,0 +1,54 @@
+import type { ConnectionState } from '../../device/network';
+import { isJobPending, type UploadJob } from './uploadJob';
+
+export type RateLimit = { until: number; message: string };
+
+export type QueueState = {
+  /** In submission order. */
+  jobs: UploadJob[];
+  isPaused: boolean;
+  isWifiOnly: boolean;
+  isForeground: boolean;
+  connection: ConnectionState;
+  activeAccountIds: string[];
+  rateLimitsByAccountId: Record<string, RateLimit>;
+  /** True while the last write of the queue to storage has failed. */
+  hasStorageError: boolean;
+};
+
+export const INITIAL_QUEUE_STATE: QueueState = {
+  jobs: [],
+  isPaused: false,
+  isWifiOnly: false,
+  isForeground: true,
+  connection: { isConnected: true, isWifi: false },
+  activeAccountIds: [],
+  rateLimitsByAccountId: {},
+  hasStorageError: false,
+};
+
+export type BlockReason = 'offline' | 'account_expired' | 'paused' | 'wifi_only' | 'rate_limited';
+
+/** Returns why no transfer to `accountId` may start, or null if one may. */
+export function getBlockReason(state: QueueState, accountId: string): BlockReason | null {
+  if (!state.activeAccountIds.includes(accountId)) return 'account_expired';
+  if (state.isPaused) return 'paused';
+  if (!state.connection.isConnected) return 'offline';
+  if (state.isWifiOnly && !state.connection.isWifi) return 'wifi_only';
+  return accountId in state.rateLimitsByAccountId ? 'rate_limited' : null;
+}
+
+/** True while a transfer runs or one will start without the user's help. */
+export function isQueueRunning(state: QueueState): boolean {
+  return state.jobs.some((job) => {
+    const reason = getBlockReason(state, job.accountId);
+    const needsTransfer =
+      job.state === 'queued' || job.state === 'uploading' || job.retryAt !== null;
+    return needsTransfer && (reason === null || reason === 'rate_limited');
+  });
+}
+
+export function countPendingJobs(state: QueueState, accountId?: string): number {
+  const isCounted = (job: UploadJob) => accountId === undefined || job.accountId === accountId;
+  return state.jobs.filter((job) => isJobPending(job) && isCounted(job)).length;
+}

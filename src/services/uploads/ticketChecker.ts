@@ -1,0 +1,54 @@
+import type { Clock } from './clock';
+import type { JobRepository } from './jobRepository';
+import type { JobEvent } from './jobTransitions';
+import { isAwaitingTicket, type UploadJob } from './uploadJob';
+import type { UploadTicket, UploadTransport } from './uploadTransport';
+
+const UNKNOWN_TICKET_MESSAGE = 'The server did not keep this photo.';
+
+type Dependencies = { clock: Clock; transport: UploadTransport; repository: JobRepository };
+
+/** Returns the function that reconciles one job with its ticket. */
+export function createTicketChecker({ clock, transport, repository }: Dependencies) {
+  const checksByJobId = new Map<string, { isStale: boolean }>();
+
+  /** Returns null if the pin could not be sent yet; the next check sends it again. */
+  async function sendPin(job: UploadJob, ticket: UploadTicket): Promise<UploadTicket | null> {
+    if (ticket.state !== 'done' || job.locationMode !== 'manual' || !ticket.photoId) return ticket;
+    const result = await transport.sendLocation(job, ticket.photoId);
+    if (result.kind !== 'success' && result.kind !== 'refused') return null;
+    const notices =
+      result.kind === 'success' ? result.value : [`Location not set. ${result.message}`];
+    return { ...ticket, notices: [...new Set([...ticket.notices, ...notices])] };
+  }
+
+  async function fetchEvent(job: UploadJob): Promise<JobEvent | null> {
+    const result = await (job.isCancelPending
+      ? transport.cancelTicket(job)
+      : transport.getTicket(job));
+    if (result.kind !== 'success' || result.value?.state === 'processing') return null;
+    if (!result.value) {
+      return { type: 'transient_error', message: UNKNOWN_TICKET_MESSAGE, now: clock.now() };
+    }
+    const ticket = await sendPin(job, result.value);
+    return ticket && { type: 'ticket_settled', ticket };
+  }
+
+  // Checks of one job never overlap, so an old response cannot overwrite a newer one.
+  return async function checkTicket(jobId: string): Promise<void> {
+    const runningCheck = checksByJobId.get(jobId);
+    if (runningCheck) {
+      runningCheck.isStale = true;
+      return;
+    }
+    const job = repository.findJob(jobId);
+    if (!job || !isAwaitingTicket(job)) return;
+
+    const check = { isStale: false };
+    checksByJobId.set(jobId, check);
+    const event = await fetchEvent(job);
+    if (event) await repository.dispatchEvent([jobId], event);
+    checksByJobId.delete(jobId);
+    if (check.isStale) await checkTicket(jobId);
+  };
+}

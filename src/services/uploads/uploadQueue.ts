@@ -1,0 +1,165 @@
+import { z } from 'zod';
+
+import type { FileSystem } from '../../device/fileSystem';
+import type { KeyValueStore } from '../../device/keyValueStore';
+import type { ConnectionState, Network } from '../../device/network';
+import type { AccountState, AccountStore } from '../accounts/accountStore';
+import { createRecordStore } from '../storage/recordStore';
+import type { Clock } from './clock';
+import { createJobRepository, type JobRepository } from './jobRepository';
+import type { JobEvent } from './jobTransitions';
+import { createProgressTracker } from './progressTracker';
+import { createScheduler } from './scheduler';
+import { stageUploads, type StagingItem, type StagingOptions } from './stageUploads';
+import { createTicketMonitor } from './ticketMonitor';
+import { createTransferRunner } from './transferRunner';
+import { createUploadHistory } from './uploadHistory';
+import { isJobPending, isJobSettled, type UploadJob } from './uploadJob';
+import type { UploadTransport } from './uploadTransport';
+
+const SETTLED_JOB_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
+const settingsSchema = z.object({
+  id: z.literal('queue'),
+  isPaused: z.boolean(),
+  isWifiOnly: z.boolean(),
+});
+
+export type QueueSettings = Omit<z.infer<typeof settingsSchema>, 'id'>;
+
+export type UploadQueueDependencies = {
+  clock: Clock;
+  keyValueStore: KeyValueStore;
+  fileSystem: FileSystem;
+  network: Network;
+  transport: UploadTransport;
+  accountStore: Pick<AccountStore, 'store' | 'markExpired' | 'onAccountRemoved'>;
+  createId(): string;
+};
+
+export type UploadQueue = ReturnType<typeof createUploadQueue>;
+
+/** Assembles the queue. Call `load` once, after the account store has loaded. */
+export function createUploadQueue(dependencies: UploadQueueDependencies) {
+  const { clock, keyValueStore, network, accountStore } = dependencies;
+  const history = createUploadHistory(keyValueStore);
+  const repository = createJobRepository({ ...dependencies, onJobDone: history.recordUpload });
+  const progress = createProgressTracker(clock);
+  const context = { ...dependencies, repository, progress };
+  const runner = createTransferRunner({
+    ...context,
+    markAccountExpired: (accountId) =>
+      void repository.persistChange(() => accountStore.markExpired(accountId)),
+  });
+  const settingsRecords = createRecordStore({
+    keyValueStore,
+    name: 'uploadSettings',
+    schema: settingsSchema,
+  });
+  const { store } = repository;
+
+  const dispatchToJobs = (isTarget: (job: UploadJob) => boolean, event: JobEvent) =>
+    repository.dispatchEvent(
+      store
+        .getState()
+        .jobs.filter(isTarget)
+        .map(({ id }) => id),
+      event,
+    );
+
+  const retryTransientFailures = () =>
+    void dispatchToJobs((job) => job.isErrorTransient, { type: 'retried' });
+
+  function setConnection(connection: ConnectionState): void {
+    const previous = store.getState().connection;
+    store.setState({ connection });
+    const isNewNetwork = !previous.isConnected || previous.isWifi !== connection.isWifi;
+    if (connection.isConnected && isNewNetwork) retryTransientFailures();
+  }
+
+  function setAccounts({ accounts }: AccountState): void {
+    const activeAccounts = accounts.filter(({ status }) => status === 'active');
+    store.setState({ activeAccountIds: activeAccounts.map(({ id }) => id) });
+  }
+
+  async function removeAccountData(accountId: string): Promise<void> {
+    await repository.removeJobs((job) => job.accountId === accountId);
+    await history.forgetAccount(accountId);
+  }
+
+  async function load(): Promise<void> {
+    await Promise.all([history.load(), repository.loadJobs()]);
+    const oldestKeptTime = clock.now() - SETTLED_JOB_RETENTION_MS;
+    await repository.removeJobs((job) => isJobSettled(job) && job.createdAt < oldestKeptTime);
+    const [settings] = await settingsRecords.loadAll();
+    if (settings) store.setState({ isPaused: settings.isPaused, isWifiOnly: settings.isWifiOnly });
+
+    store.setState({ connection: await network.getState() });
+    network.subscribe(setConnection);
+    setAccounts(accountStore.store.getState());
+    accountStore.store.subscribe(setAccounts);
+    accountStore.onAccountRemoved(removeAccountData);
+    retryTransientFailures();
+    runAfterChanges(repository, [
+      createScheduler({ ...context, runner }),
+      createTicketMonitor(context),
+    ]);
+  }
+
+  function setForeground(isForeground: boolean): void {
+    if (isForeground === store.getState().isForeground) return;
+    store.setState({ isForeground });
+    runner.restartStallTimers();
+    // Android cuts the connections of a background process.
+    if (isForeground) retryTransientFailures();
+  }
+
+  function updateSettings(changes: Partial<QueueSettings>): Promise<void> {
+    store.setState(changes);
+    const { isPaused, isWifiOnly } = store.getState();
+    return repository.persistChange(() =>
+      settingsRecords.putMany([{ id: 'queue', isPaused, isWifiOnly }]),
+    );
+  }
+
+  async function enqueue(items: StagingItem[], options?: StagingOptions) {
+    // A pause applies to the jobs that it found; once none is left, it must not hold a new batch.
+    if (!store.getState().jobs.some(isJobPending)) await updateSettings({ isPaused: false });
+    const request = items[0]?.request;
+    if (request?.privacy) {
+      const { accountId, privacy } = request;
+      await repository.persistChange(() => history.recordPrivacy(accountId, privacy));
+    }
+    return stageUploads(context, items, options);
+  }
+
+  return {
+    store,
+    progressStore: progress.store,
+    historyStore: history.store,
+    load,
+    enqueue,
+    setForeground,
+    updateSettings,
+    retryJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'retried' }),
+    cancelJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'cancelled' }),
+    retryAll: () => dispatchToJobs(isJobPending, { type: 'retried' }),
+    cancelAll: () => dispatchToJobs(isJobPending, { type: 'cancelled' }),
+    clearSettledJobs: () => repository.removeJobs(isJobSettled),
+  };
+}
+
+/** Runs `tasks` now and after each burst of state changes, never from inside a change. */
+function runAfterChanges({ store }: JobRepository, tasks: (() => void)[]): void {
+  let isScheduled = false;
+  const runTasks = () => {
+    isScheduled = false;
+    tasks.forEach((runTask) => runTask());
+  };
+  store.subscribe(() => {
+    if (isScheduled) return;
+    isScheduled = true;
+    void Promise.resolve().then(runTasks);
+  });
+  runTasks();
+}
