@@ -1,0 +1,129 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ConnectionState, Network } from '../../device/network';
+import { fetchWithTimeout, type Fetch } from '../api/fetchWithTimeout';
+
+export const PROBE_TIMEOUT_MS = 6000;
+export const PROBE_INTERVAL_MS = 5000;
+export const SLOW_REQUEST_MS = 4000;
+
+export type ReachabilityState = {
+  /** True without a connection, and also while the server does not answer. */
+  isOffline: boolean;
+};
+
+export type Reachability = {
+  store: StoreApi<ReachabilityState>;
+  /** Starts monitoring, and resolves without waiting for the server. */
+  load(): Promise<void>;
+  stop(): void;
+  /** Probes the server now and updates `store`. Concurrent calls share one probe. */
+  checkServer(): Promise<void>;
+  /** The `fetch` for the API client. A failed or slow request triggers a probe. */
+  fetch: Fetch;
+};
+
+type Dependencies = { apiUrl: string; fetch: Fetch; network: Network };
+
+/**
+ * Only `GET /health` decides that the server is unreachable: any other request may be slow or fail
+ * because of the photo service behind it.
+ */
+export function createReachability({ apiUrl, fetch, network }: Dependencies): Reachability {
+  const store = createStore<ReachabilityState>(() => ({ isOffline: false }));
+  let isConnected = true;
+  let activeProbe: AbortController | null = null;
+  let probeResult = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribeFromNetwork: (() => void) | undefined;
+  let successCount = 0;
+
+  function publishState(isOffline: boolean): void {
+    if (isOffline !== store.getState().isOffline) store.setState({ isOffline });
+  }
+
+  function cancelProbes(): void {
+    clearTimeout(retryTimer);
+    activeProbe?.abort();
+    activeProbe = null;
+  }
+
+  async function runProbe(signal: AbortSignal): Promise<void> {
+    const initialSuccessCount = successCount;
+    const isHealthy = await isServerHealthy(fetch, new Request(`${apiUrl}/health`, { signal }));
+    if (signal.aborted) return;
+    activeProbe = null;
+    // On a congested connection the probe can time out while other requests succeed.
+    publishState(!isHealthy && successCount === initialSuccessCount);
+    if (store.getState().isOffline) retryTimer = setTimeout(checkServer, PROBE_INTERVAL_MS);
+  }
+
+  function checkServer(): Promise<void> {
+    if (isConnected && !activeProbe) {
+      clearTimeout(retryTimer);
+      activeProbe = new AbortController();
+      probeResult = runProbe(activeProbe.signal);
+    }
+    return probeResult;
+  }
+
+  function handleConnectionChange(state: ConnectionState): void {
+    isConnected = state.isConnected;
+    cancelProbes();
+    if (isConnected) void checkServer();
+    else publishState(true);
+  }
+
+  const monitoredFetch: Fetch = async (url, init) => {
+    const slowRequestTimer = setTimeout(checkServer, SLOW_REQUEST_MS);
+    try {
+      const response = await (init.method === 'GET'
+        ? fetchWhileOnline(url, init)
+        : fetch(url, init));
+      if (response.ok) successCount += 1;
+      else if (response.status >= 500) void checkServer();
+      return response;
+    } catch (error) {
+      if (!init.signal?.aborted) void checkServer();
+      throw error;
+    } finally {
+      clearTimeout(slowRequestTimer);
+    }
+  };
+
+  /** Rejects as soon as the app is offline, so that no screen waits for a request's timeout. */
+  function fetchWhileOnline(url: string, init: RequestInit): Promise<Response> {
+    return new Promise((resolve, reject) => {
+      const rejectAsOffline = () => reject(new Error(`GET ${url} failed: the app is offline.`));
+      if (store.getState().isOffline) return rejectAsOffline();
+      const unsubscribe = store.subscribe(rejectAsOffline);
+      fetch(url, init).then(resolve, reject).finally(unsubscribe);
+    });
+  }
+
+  return {
+    store,
+    checkServer,
+    fetch: monitoredFetch,
+    async load() {
+      handleConnectionChange(await network.getState());
+      unsubscribeFromNetwork = network.subscribe(handleConnectionChange);
+    },
+    stop() {
+      isConnected = false;
+      unsubscribeFromNetwork?.();
+      cancelProbes();
+    },
+  };
+}
+
+/** A captive portal answers 200 with an HTML page, so the body must be JSON too. */
+async function isServerHealthy(fetch: Fetch, request: Request): Promise<boolean> {
+  try {
+    const response = await fetchWithTimeout(fetch, request, PROBE_TIMEOUT_MS);
+    await response.json();
+    return response.ok;
+  } catch {
+    return false;
+  }
+}
