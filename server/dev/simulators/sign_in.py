@@ -16,11 +16,11 @@ def get_submitted_login(logins: list[Login]) -> Login | None:
     """Return the login whose button was pressed, or None for Cancel."""
     if "cancel" in request.form:
         return None
-    login_id = request.form.get("login")
-    for login in logins:
-        if login.id == login_id:
-            return login
-    abort(400, f"Unknown login {login_id!r}")
+    login_id = request.form["login"]
+    logins_by_id = {login.id: login for login in logins}
+    if login_id not in logins_by_id:
+        abort(400, f"Unknown login {login_id!r}")
+    return logins_by_id[login_id]
 
 
 def redirect_to_callback(callback_url: str, parameters: dict[str, str]) -> Response:

@@ -1,0 +1,1 @@
+"""The Flickr simulator. Its library is described in docs/server/simulators.md."""

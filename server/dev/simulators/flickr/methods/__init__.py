@@ -1,0 +1,1 @@
+"""The REST methods, grouped as in the Flickr API."""

@@ -1,0 +1,1 @@
+"""The initial library. It is generated at start-up and never stored."""
