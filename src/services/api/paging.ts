@@ -1,0 +1,38 @@
+export const FIRST_PAGE_TOKEN = '1';
+export const PAGE_SIZE = 50;
+
+export type Page<Item> = {
+  items: Item[];
+  nextPageToken: string | null;
+  totalCount: number | null;
+  isSyncing?: boolean;
+};
+
+export type PageRequest = {
+  pageToken: string;
+  pageSize?: number;
+  /** Bypasses the server's cache. */
+  isRefresh?: boolean;
+  signal?: AbortSignal;
+};
+
+/** Returns the query parameters that every list route takes. */
+export function getPageParameters(accountId: string | null, request: PageRequest) {
+  return {
+    account: accountId ?? undefined,
+    page: request.pageToken,
+    per_page: request.pageSize ?? PAGE_SIZE,
+    refresh: request.isRefresh || undefined,
+  };
+}
+
+/** Joins pages, keeping the first item of each id: a service may repeat items across pages. */
+export function mergePages<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  const itemsById = new Map<string, Item>();
+  for (const page of pages) {
+    for (const item of page.items) {
+      if (!itemsById.has(item.id)) itemsById.set(item.id, item);
+    }
+  }
+  return [...itemsById.values()];
+}
