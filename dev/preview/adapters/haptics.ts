@@ -1,4 +1,4 @@
 import type { HapticsAdapter } from '../../../src/device/haptics';
 
 /** A desktop browser has no haptic engine. */
-export const browserHaptics: HapticsAdapter = { playTick: () => undefined };
+export const previewHaptics: HapticsAdapter = { playTick: () => undefined };

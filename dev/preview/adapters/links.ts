@@ -1,6 +1,6 @@
 import type { LinksAdapter } from '../../../src/device/links';
 
-export const browserLinks: LinksAdapter = {
+export const previewLinks: LinksAdapter = {
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');
   },

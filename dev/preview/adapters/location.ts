@@ -6,7 +6,7 @@ function getBrowserPosition(): Promise<GeolocationPosition> {
   );
 }
 
-export const browserLocation: LocationAdapter = {
+export const previewLocation: LocationAdapter = {
   async getPermission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     return state === 'prompt' ? 'undetermined' : state;

@@ -77,4 +77,4 @@ function Pin({ x, y, radius }: { x: number; y: number; radius: number }) {
   );
 }
 
-export const browserMap: MapAdapter = { MapView: SchematicMapView };
+export const previewMap: MapAdapter = { MapView: SchematicMapView };

@@ -1,0 +1,85 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+import { version } from './package.json';
+import colors from './src/config/colors.json';
+
+const APPLICATION_ID = 'app.lightstack';
+const ASYNC_STORAGE_LIMIT_MB = 200;
+const PHOTOS_PERMISSION = 'Lightstack uploads the photos that you choose.';
+
+const androidMapKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
+
+/** Android's default of 6 MB is too small for the stack, the queue and the cache index. */
+const withAsyncStorageLimit: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: String(ASYNC_STORAGE_LIMIT_MB) },
+    ];
+    return gradleConfig;
+  });
+
+const config: ExpoConfig = {
+  name: 'Lightstack',
+  slug: 'lightstack',
+  version,
+  scheme: 'lightstack',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.fixed.brand,
+    },
+  },
+  extra: { hasAndroidMapKey: Boolean(androidMapKey) },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: colors.light.background,
+        dark: { backgroundColor: colors.dark.background },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        cameraPermission: 'Lightstack uses the camera to take a photo for upload.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        savePhotosPermission: 'Lightstack saves the photos that you take or download.',
+        isAccessMediaLocationEnabled: true,
+        granularPermissions: ['photo'],
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Lightstack uses your position to search near you and to place photos that you take in the app.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+  ],
+};
+
+export default withAsyncStorageLimit(config);

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '../../App';
+import { previewAdapters } from './adapters';
+import { loadPreviewFiles } from './adapters/blobStore';
+import { apiUrl } from './apiUrl';
+
+void loadPreviewFiles().then(() =>
+  registerRootComponent(() => <App adapters={previewAdapters} apiUrl={apiUrl} />),
+);

@@ -1,0 +1,44 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useThemeColors } from '../../hooks/useThemeColors';
+import type { Photo } from '../../types/api';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Text } from '../ui/Text';
+
+const ASPECT_RATIO = 5 / 3;
+const MAX_HEIGHT = 340;
+
+type ExploreCardProps = { cover: Photo | undefined; onPress: () => void };
+
+export function ExploreCard({ cover, onPress }: ExploreCardProps) {
+  const colors = useThemeColors();
+  const [width, onLayout] = useMeasuredWidth();
+  const height = Math.min(width / ASPECT_RATIO, MAX_HEIGHT);
+  return (
+    <Pressable
+      role="button"
+      aria-label="Explore"
+      onPress={onPress}
+      onLayout={onLayout}
+      className="mx-4 justify-end overflow-hidden rounded-2xl bg-toast active:opacity-80"
+      style={{ minHeight: height }}
+    >
+      {cover && <PhotoImage photo={cover} width={width} height={height} />}
+      <LinearGradient
+        colors={[`${colors.black}00`, `${colors.black}B8`]}
+        locations={[0.4, 1]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View className="p-4">
+        <Text variant="section" color="white">
+          Explore
+        </Text>
+        <Text variant="secondary" color="white">
+          Today’s most interesting photos
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { useAccounts } from '../../hooks/accounts/useAccounts';
+import { useSetActiveAccount } from '../../hooks/accounts/useActiveAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Button } from '../ui/Button';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+import { AccountCard } from './AccountCard';
+import { CardRow } from './CardRow';
+
+export function SourcesSection() {
+  const navigation = useAppNavigation();
+  const accounts = useAccounts();
+  const setActiveAccount = useSetActiveAccount();
+
+  if (accounts.length === 0) {
+    return (
+      <View className="mx-4 mt-4 gap-1 rounded-2xl bg-surface p-4">
+        <Text variant="strong">Bring your own photos</Text>
+        <Text variant="secondary">
+          Sign in to Flickr or your cloud storage to browse and upload.
+        </Text>
+        <Button
+          label="Add account"
+          icon="add"
+          className="mt-2 max-w-sm"
+          onPress={() => navigation.push('AddAccount')}
+        />
+      </View>
+    );
+  }
+
+  const openAccount = (accountId: string): void => {
+    void setActiveAccount(accountId);
+    navigation.push('Library', { accountId });
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title="Your sources"
+        className="px-4"
+        action={{
+          label: 'Manage',
+          accessibilityLabel: 'Manage accounts',
+          onPress: () => navigation.push('Accounts'),
+        }}
+      />
+      <CardRow>
+        {accounts.map((account) => (
+          <AccountCard key={account.id} account={account} onPress={() => openAccount(account.id)} />
+        ))}
+      </CardRow>
+    </>
+  );
+}

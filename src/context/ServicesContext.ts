@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+import type { DeviceAdapters } from '../device/deviceAdapters';
+import type { Services } from '../services/createServices';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}
+
+export function useDevice(): DeviceAdapters {
+  return useServices().device;
+}

@@ -1,0 +1,17 @@
+import type { Account } from '../../types/api';
+import { useAccounts } from '../accounts/useAccounts';
+import { useActiveAccount } from '../accounts/useActiveAccount';
+import { useServiceCatalog } from '../accounts/useServiceInfo';
+
+/**
+ * Returns the account that Explore, group search and Search use: the active account if its service
+ * has public photos, otherwise the first such account. Null, to browse as a guest, when there is
+ * none or it needs a sign-in.
+ */
+export function usePublicBrowsingAccount(): Account | null {
+  const services = useServiceCatalog();
+  const account = [useActiveAccount(), ...useAccounts()].find(
+    (candidate) => candidate && services[candidate.service]?.capabilities.publicBrowsing,
+  );
+  return account?.status === 'active' ? account : null;
+}

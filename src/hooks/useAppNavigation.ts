@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import type { ScreenParams } from '../navigation/types';
+
+export function useAppNavigation(): NativeStackNavigationProp<ScreenParams> {
+  return useNavigation<NativeStackNavigationProp<ScreenParams>>();
+}

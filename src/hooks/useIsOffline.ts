@@ -1,0 +1,3 @@
+export function useIsOffline(): boolean {
+  return false;
+}

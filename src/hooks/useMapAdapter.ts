@@ -1,0 +1,6 @@
+import { useDevice } from '../context/ServicesContext';
+import type { MapAdapter } from '../device/map';
+
+export function useMapAdapter(): MapAdapter {
+  return useDevice().map;
+}

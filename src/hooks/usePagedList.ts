@@ -1,0 +1,109 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+
+import { createTransportError, getErrorMessage } from '../services/api/apiError';
+import { FIRST_PAGE_TOKEN, mergePages, type Page, type PageRequest } from '../services/api/paging';
+import { useToast } from './useToast';
+
+const SYNC_POLL_INTERVAL_MS = 2000;
+
+export type PagedList<Item> = {
+  items: Item[];
+  totalCount: number | null;
+  /** True while the server is still indexing a storage account. */
+  isSyncing: boolean;
+  /** `error` only when there is nothing to show; a failed later page sets `nextPageError`. */
+  status: 'pending' | 'error' | 'success';
+  error: unknown;
+  retry: () => void;
+  hasNextPage: boolean;
+  nextPageError: unknown;
+  /** Does nothing at the end of the list or while a page loads. */
+  loadNextPage: () => void;
+  isRefreshing: boolean;
+  /** Replaces the list with a fresh first page. A failure keeps the list and shows a toast. */
+  refresh: () => void;
+};
+
+type PagedListOptions<Item> = {
+  queryKey: QueryKey;
+  fetchPage: (request: PageRequest) => Promise<Page<Item>>;
+  isEnabled?: boolean;
+};
+
+export function usePagedList<Item extends { id: string }>({
+  queryKey,
+  fetchPage,
+  isEnabled = true,
+}: PagedListOptions<Item>): PagedList<Item> {
+  const fetchValidPage = async (request: PageRequest): Promise<Page<Item>> => {
+    const page = await fetchPage(request);
+    if (!Array.isArray(page?.items)) throw createTransportError('malformed_response');
+    return page;
+  };
+
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) => fetchValidPage({ pageToken: pageParam, signal }),
+    initialPageParam: FIRST_PAGE_TOKEN,
+    getNextPageParam: (page) => page.nextPageToken,
+    enabled: isEnabled,
+    // A refetch requests every loaded page again, so age alone refetches only a single page.
+    refetchOnMount: ({ state }) => state.isInvalidated || state.data?.pages.length === 1,
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0]?.isSyncing ? SYNC_POLL_INTERVAL_MS : false,
+  });
+  const refresh = useFirstPageRefresh(queryKey, fetchValidPage);
+
+  const { data, hasNextPage, fetchNextPage, refetch, isFetching } = query;
+  const items = useMemo(() => mergePages(data?.pages ?? []), [data]);
+  const nextPageError = query.isFetchNextPageError && !isFetching ? query.error : null;
+  const loadNextPage = useCallback(() => {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, fetchNextPage]);
+
+  // An empty page that is not the last gives the user nothing to scroll to.
+  const isLastLoadedPageEmpty = data?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (isLastLoadedPageEmpty && !isFetching && !nextPageError) loadNextPage();
+  }, [isLastLoadedPageEmpty, isFetching, nextPageError, loadNextPage]);
+
+  return {
+    items,
+    totalCount: data?.pages[0]?.totalCount ?? null,
+    isSyncing: data?.pages[0]?.isSyncing ?? false,
+    status: data ? 'success' : query.status,
+    error: query.error,
+    retry: () => void refetch(),
+    hasNextPage,
+    nextPageError,
+    loadNextPage,
+    isRefreshing: refresh.isPending,
+    refresh: () => refresh.mutate(),
+  };
+}
+
+function useFirstPageRefresh<Item>(
+  queryKey: QueryKey,
+  fetchPage: (request: PageRequest) => Promise<Page<Item>>,
+) {
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: async () => {
+      const page = await fetchPage({ pageToken: FIRST_PAGE_TOKEN, isRefresh: true });
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      queryClient.setQueryData<InfiniteData<Page<Item>>>(queryKey, {
+        pages: [page],
+        pageParams: [FIRST_PAGE_TOKEN],
+      });
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+}

@@ -1,0 +1,56 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  type InitialState,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { ToastHost } from '../components/ui/ToastHost';
+import { useThemeColors } from '../hooks/useThemeColors';
+import { NativeStack } from './NativeStack';
+import { sharedScreens } from './sharedScreens';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+  const { background, border } = useThemeColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background, border } }),
+    [background, border],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <NativeStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <RootScreenLayout>{children}</RootScreenLayout>}
+      >
+        <NativeStack.Screen name="Tabs" component={TabNavigator} />
+        {/* iOS shows a screen above a modal only if that screen is a modal too. */}
+        <NativeStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          {sharedScreens}
+        </NativeStack.Group>
+      </NativeStack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** Each root screen hosts its own sheets and toast, because an iOS modal covers those below it. */
+function RootScreenLayout({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <View className="flex-1">
+      <ErrorBoundary>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </ErrorBoundary>
+      {isFocused && <ToastHost />}
+    </View>
+  );
+}

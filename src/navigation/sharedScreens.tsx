@@ -1,0 +1,21 @@
+import { AlbumScreen } from '../screens/browse/AlbumScreen';
+import { ExploreScreen } from '../screens/browse/ExploreScreen';
+import { GroupScreen } from '../screens/browse/GroupScreen';
+import { GroupSearchScreen } from '../screens/browse/GroupSearchScreen';
+import { PersonScreen } from '../screens/browse/PersonScreen';
+import { TagSearchScreen } from '../screens/search/TagSearchScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { NativeStack } from './NativeStack';
+
+/** Screens that open inside whichever tab is current, or above the viewer. */
+export const sharedScreens = (
+  <>
+    <NativeStack.Screen name="Explore" component={ExploreScreen} />
+    <NativeStack.Screen name="GroupSearch" component={GroupSearchScreen} />
+    <NativeStack.Screen name="Album" component={AlbumScreen} />
+    <NativeStack.Screen name="Group" component={GroupScreen} />
+    <NativeStack.Screen name="Person" component={PersonScreen} />
+    <NativeStack.Screen name="TagSearch" component={TagSearchScreen} />
+    <NativeStack.Screen name="About" component={AboutScreen} />
+  </>
+);

@@ -1,0 +1,67 @@
+import { ScrollView, View } from 'react-native';
+
+import { ExploreCard } from '../../components/home/ExploreCard';
+import { SourceIcon } from '../../components/home/SourceIcon';
+import { SourcesSection } from '../../components/home/SourcesSection';
+import { StackSection } from '../../components/home/StackSection';
+import { StatusBanners } from '../../components/lists/StatusBanners';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useActiveAccount } from '../../hooks/accounts/useActiveAccount';
+import { useExploreSource } from '../../hooks/photos/useExploreSource';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
+import { useStackItems } from '../../hooks/stack/useStackItems';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import type { Photo } from '../../types/api';
+import { SplitHomeView } from './SplitHomeView';
+
+export function HomeScreen() {
+  return useLayout() === 'expanded' ? <SplitHomeView /> : <TiledHomeView />;
+}
+
+function TiledHomeView() {
+  const navigation = useAppNavigation();
+  const activeAccount = useActiveAccount();
+  const explorePhotos = usePhotoList(useExploreSource()).items;
+  const isStackEmpty = useStackItems().length === 0;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Lightstack" />
+      <StatusBanners accountId={activeAccount?.id ?? null} />
+      <ScrollView contentContainerClassName="pb-16">
+        <ExploreCard
+          cover={explorePhotos.find(isLandscape) ?? explorePhotos[0]}
+          onPress={() => navigation.push('Explore')}
+        />
+        <SourcesSection />
+        {!isStackEmpty && <StackSection />}
+        <View className="px-4">
+          <SectionHeader title="Discover" />
+          <ListRow
+            leading={<SourceIcon name="people" />}
+            title="Groups"
+            subtitle="Photo pools on every subject"
+            onPress={() => navigation.push('GroupSearch')}
+          />
+          {isStackEmpty && (
+            <ListRow
+              leading={<SourceIcon name="layers" />}
+              title="Stack"
+              subtitle="A private list of photos to come back to"
+              onPress={() => navigation.navigate('Tabs', { screen: 'StackTab' })}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** A panorama is too short to fill the card sharply. */
+function isLandscape({ width, height }: Photo): boolean {
+  return width !== null && height !== null && width > height && width < height * 2;
+}

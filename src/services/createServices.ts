@@ -1,0 +1,75 @@
+import type { DeviceAdapters } from '../device/deviceAdapters';
+import { createAccountStore } from './accounts/accountStore';
+import { createRecentSearches } from './accounts/recentSearches';
+import { createServiceCatalog } from './accounts/serviceCatalog';
+import { createApiClient } from './api/apiClient';
+import { createImageRequestGetter } from './api/imageRequest';
+import { createQueryClient } from './api/queryClient';
+import { queryKeys } from './api/queryKeys';
+import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
+import { createStackStore } from './stack/stackStore';
+import { createStackThumbnails } from './stack/stackThumbnails';
+import { createUploadService } from './uploads/createUploadService';
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds the app's services and connects them to each other and to the device. */
+export function createServices(device: DeviceAdapters, apiUrl: string) {
+  const queryClient = createQueryClient();
+  const accountStore = createAccountStore(device);
+  const serviceCatalog = createServiceCatalog(device);
+  const recentSearches = createRecentSearches(device);
+  const { getSessionToken } = accountStore;
+  const getAccounts = () => accountStore.store.getState().accounts;
+
+  const api = createApiClient({
+    apiUrl,
+    fetch: device.fetch,
+    getSessionToken,
+    onUnauthorized: (accountId) => void accountStore.markExpired(accountId),
+  });
+  const getImageRequest = createImageRequestGetter({ apiUrl, getSessionToken });
+
+  const stack = createStackStore({ ...device, getAccounts });
+  const stackThumbnails = createStackThumbnails({ ...device, stack, getImageRequest, getAccounts });
+  const uploadQueue = createUploadService({ ...device, api, apiUrl, accountStore });
+
+  accountStore.onAccountRemoved(recentSearches.clearSearches);
+  accountStore.onAccountRemoved(async (accountId) => {
+    queryClient.removeQueries({ queryKey: queryKeys.account(accountId) });
+    await device.imageCache.clear();
+  });
+
+  /** Reads what the device has stored. It waits for no request. */
+  async function load(): Promise<void> {
+    await Promise.all([
+      accountStore.load(),
+      serviceCatalog.load(),
+      recentSearches.load(),
+      stack.load(),
+    ]);
+    await uploadQueue.load();
+  }
+
+  /** Starts the background work, after `load`. Returns the function that stops it. */
+  function start(): () => void {
+    const stopFunctions = [stackThumbnails.start()];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
+
+  return {
+    load,
+    start,
+    device,
+    api,
+    queryClient,
+    getImageRequest,
+    accountStore,
+    serviceCatalog,
+    recentSearches,
+    stack,
+    stackThumbnails,
+    uploadQueue,
+    viewedPhotoChannel: createViewedPhotoChannel(),
+  };
+}
