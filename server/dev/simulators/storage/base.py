@@ -1,9 +1,11 @@
 """The base class of a storage simulator. A subclass adds only its service's wire format."""
 
+from collections.abc import Callable
 from pathlib import Path
 from typing import IO
 
 from flask import Response, jsonify
+from flask.typing import ResponseReturnValue
 
 from dev.simulators.base import Simulator, SimulatorContext
 from dev.simulators.images import scale_to_fit
@@ -56,6 +58,20 @@ class StorageSimulator(Simulator):
         response = jsonify(error=error.error, error_description="The grant was refused.")
         response.status_code = 400
         return response
+
+    def add_route(
+        self, method: str, rule: str, operation: str, view: Callable[..., ResponseReturnValue]
+    ) -> None:
+        self.blueprint.add_url_rule(rule, operation, view, methods=[method])
+
+    def add_oauth2_routes(self, authorize_rule: str, token_rule: str) -> None:
+        self.blueprint.add_url_rule(
+            authorize_rule, "sign_in", self.oauth.handle_sign_in, methods=["GET", "POST"]
+        )
+        self.add_route("POST", token_rule, "token", self.grant_token)
+
+    def grant_token(self) -> ResponseReturnValue:
+        return self.oauth.format_token(self.oauth.grant_token())
 
     def limit_page_size(self, requested_size: int) -> int:
         has_short_pages = self.context.control.settings.has_short_pages

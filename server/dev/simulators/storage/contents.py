@@ -4,8 +4,11 @@ import hashlib
 from functools import cache
 from pathlib import Path
 
+from PIL.ExifTags import Base
+
 from dev.simulators.storage.file_tree import Node
 from lightstack.connectors.storage import get_image_mime_type
+from lightstack.images.decoder import open_image
 from lightstack.images.errors import InvalidImageError
 from lightstack.images.metadata import ImageMetadata, read_metadata
 
@@ -30,6 +33,17 @@ def get_hex_digest(node: Node, algorithm: str) -> str:
 
 def get_image_metadata(node: Node) -> ImageMetadata | None:
     return _read_image_metadata(get_content_path(node))
+
+
+def get_orientation(node: Node) -> int:
+    """Return the EXIF orientation of an image file, from 1 to 8."""
+    return _read_orientation(get_content_path(node))
+
+
+@cache
+def _read_orientation(path: Path) -> int:
+    with open_image(path) as image:
+        return int(image.getexif().get(Base.Orientation, 1))
 
 
 @cache

@@ -4,6 +4,8 @@ import uuid
 from dataclasses import dataclass, field
 from io import BytesIO
 
+from flask import request
+
 from dev.simulators.storage.file_tree import Node
 
 
@@ -20,3 +22,21 @@ class UploadSession:
     @property
     def received_bytes(self) -> int:
         return self.content.tell()
+
+    @property
+    def is_complete(self) -> bool:
+        return self.received_bytes == self.total_bytes
+
+    def append_range(self, size_multiple: int) -> bool:
+        """Append the request's body, or return False if its `Content-Range` is not the next one.
+
+        Each chunk but the last must be a multiple of `size_multiple` bytes.
+        """
+        chunk = request.get_data()
+        end = self.received_bytes + len(chunk)
+        expected_range = f"bytes {self.received_bytes}-{end - 1}/{self.total_bytes}"
+        is_aligned = end == self.total_bytes or len(chunk) % size_multiple == 0
+        if request.headers.get("Content-Range") != expected_range or not is_aligned:
+            return False
+        self.content.write(chunk)
+        return True
