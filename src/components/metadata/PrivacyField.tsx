@@ -3,14 +3,15 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { MetadataControl } from '../../hooks/metadata/useMetadataForm';
-import type { Metadata } from '../../services/photos/metadataSchema';
 import { PRIVACY_LABELS, PRIVACY_LEVELS } from '../../services/photos/privacy';
+import type { Privacy } from '../../types/api';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { FieldError } from './FieldError';
 
 const LABEL = 'Who can see this';
-const PRIVACY_ICONS: Record<Metadata['privacy'], IconName> = {
+const PRIVACY_ICONS: Record<Privacy, IconName> = {
   private: 'lock-closed-outline',
   family: 'home-outline',
   friends: 'person-outline',
@@ -21,18 +22,20 @@ const PRIVACY_ICONS: Record<Metadata['privacy'], IconName> = {
 export function PrivacyField({ control }: { control: MetadataControl }) {
   const {
     field: { value, onChange },
+    fieldState,
   } = useController({ control, name: 'privacy' });
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <ListRow
-        icon={PRIVACY_ICONS[value]}
+        icon={PRIVACY_ICONS[value ?? 'private']}
         title={LABEL}
-        value={PRIVACY_LABELS[value]}
+        value={value ? PRIVACY_LABELS[value] : 'Choose'}
         onPress={() => setIsOpen(true)}
         hasDivider
       />
+      <FieldError message={fieldState.error?.message} />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={LABEL}>
         <View role="radiogroup" aria-label={LABEL}>
           {PRIVACY_LEVELS.map((privacy) => (

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../device/keyValueStore';
-import type { Service } from '../../types/api';
+import type { Service, ServiceId } from '../../types/api';
 import { createRecordStore } from '../storage/recordStore';
 import { serviceSchema } from './schemas';
 
-export type ServiceCatalogState = { services: Partial<Record<Service['service'], Service>> };
+export type ServiceCatalogState = { services: Partial<Record<ServiceId, Service>> };
 
 export type ServiceCatalog = {
   store: StoreApi<ServiceCatalogState>;

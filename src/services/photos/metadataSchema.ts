@@ -61,7 +61,8 @@ export const metadataSchema = z.object({
   title: buildTextSchema('title', MAX_TITLE_LENGTH),
   caption: buildTextSchema('caption', MAX_CAPTION_LENGTH),
   tags: tagsSchema,
-  privacy: z.enum(PRIVACY_LEVELS),
+  /** Null until the user chooses: an audience is never assumed. */
+  privacy: z.enum(PRIVACY_LEVELS).nullable(),
   albums: z.array(z.object({ id: z.string(), title: z.string() })),
   newAlbumTitles: z.array(buildTextSchema('album name', MAX_TITLE_LENGTH)),
   groups: z.array(z.object({ id: z.string(), name: z.string() })),
@@ -70,15 +71,26 @@ export const metadataSchema = z.object({
 
 export type MetadataInput = z.input<typeof metadataSchema>;
 export type Metadata = z.output<typeof metadataSchema>;
+export type MetadataField = Exclude<keyof Metadata, 'newAlbumTitles'>;
 export type AlbumReference = Metadata['albums'][number];
 export type GroupReference = Metadata['groups'][number];
 export type LocationChoice = Metadata['location'];
+
+export const METADATA_FIELDS: MetadataField[] = [
+  'title',
+  'caption',
+  'tags',
+  'privacy',
+  'albums',
+  'groups',
+  'location',
+];
 
 export const EMPTY_METADATA: Metadata = {
   title: '',
   caption: '',
   tags: [],
-  privacy: 'private',
+  privacy: null,
   albums: [],
   newAlbumTitles: [],
   groups: [],

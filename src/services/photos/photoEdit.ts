@@ -1,4 +1,4 @@
-import type { PhotoDetails, PhotoEdit } from '../../types/api';
+import type { PhotoDetails, PhotoEdit, PhotoEditResult } from '../../types/api';
 import type { LocationChoice, Metadata } from './metadataSchema';
 
 export function getPhotoMetadata(photo: PhotoDetails): Metadata {
@@ -16,7 +16,7 @@ export function buildPhotoEdit(saved: Metadata, edited: Metadata): PhotoEdit {
   const edit: PhotoEdit = {};
   if (edited.title !== saved.title) edit.title = edited.title;
   if (edited.caption !== saved.caption) edit.caption = edited.caption;
-  if (edited.privacy !== saved.privacy) edit.privacy = edited.privacy;
+  if (edited.privacy && edited.privacy !== saved.privacy) edit.privacy = edited.privacy;
   if (JSON.stringify(edited.tags) !== JSON.stringify(saved.tags)) edit.tags = edited.tags;
 
   const savedPin = getPin(saved.location);
@@ -62,4 +62,10 @@ export function getPin(location: LocationChoice): { lat: number; lon: number } |
 function subtractIds(items: { id: string }[], excludedItems: { id: string }[]): string[] {
   const excludedIds = new Set(excludedItems.map(({ id }) => id));
   return items.map(({ id }) => id).filter((id) => !excludedIds.has(id));
+}
+
+/** Names the parts of a save that failed: "Couldn’t save: location, groups." */
+export function describeFailures(failures: PhotoEditResult['failures']): string {
+  const fields = new Set(failures.map(({ field }) => field));
+  return `Couldn’t save: ${[...fields].join(', ')}. Any other changes were saved.`;
 }

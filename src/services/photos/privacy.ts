@@ -1,6 +1,4 @@
-import type { Photo } from '../../types/api';
-
-type Privacy = Photo['privacy'];
+import type { Privacy } from '../../types/api';
 
 /** From the narrowest audience to the widest. */
 export const PRIVACY_LEVELS = [

@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '../../hooks/accounts/useAccount';
+import { useServiceInfo } from '../../hooks/accounts/useServiceInfo';
+import type { RemotePhotoSource } from '../../services/photos/photoSource';
+import type { Account } from '../../types/api';
+import { getNextMonthStart } from '../../utils/months';
+import { ExpiredAccountBanner } from '../accounts/ExpiredAccountBanner';
+import { PhotoGrid } from '../grid/PhotoGrid';
+import { GroupList } from '../groups/GroupList';
+import { CategoryTabs } from '../ui/CategoryTabs';
+import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { AlbumsTab } from './AlbumsTab';
+import { ContactsTab } from './ContactsTab';
+import { LibraryHeader } from './LibraryHeader';
+import { listTabs, type LibraryTab } from './libraryTabs';
+import { PhotosTab } from './PhotosTab';
+
+type LibraryViewProps = {
+  accountId: string;
+  /** Omitted beside the sources sidebar, as is `onSwitchAccount`. */
+  onBack?: () => void;
+  onSwitchAccount?: (accountId: string) => void;
+};
+
+const NO_FAVOURITES: EmptyStateProps = {
+  icon: 'heart-outline',
+  title: 'No favourites yet',
+  message: 'Open someone’s photo and choose Favourite to keep it here.',
+};
+const NO_GROUPS: EmptyStateProps = {
+  icon: 'people-outline',
+  title: 'No groups yet',
+  message: 'Groups that you join appear here. Find public ones in Explore.',
+};
+
+/** Everything that one account holds, in the tabs that its service has. */
+export function LibraryView({ accountId, ...props }: LibraryViewProps) {
+  const account = useAccount(accountId);
+  // The key resets the tab, the month and the filter when the account changes.
+  if (account) return <AccountLibrary key={account.id} account={account} {...props} />;
+
+  return (
+    <View className="flex-1">
+      <ScreenHeader title="Library" onBack={props.onBack} />
+      <EmptyState
+        icon="person-circle-outline"
+        title="Signed out"
+        message="This account is no longer on this device."
+      />
+    </View>
+  );
+}
+
+type AccountLibraryProps = Omit<LibraryViewProps, 'accountId'> & { account: Account };
+
+function AccountLibrary({ account, onBack, onSwitchAccount }: AccountLibraryProps) {
+  const accountId = account.id;
+  const tabs = listTabs(useServiceInfo(account.service));
+  const [tab, setTab] = useState<LibraryTab>('photos');
+  const [month, setMonth] = useState<Date | null>(null);
+  const source = useMemo(() => getPhotoSource(tab, accountId, month), [tab, accountId, month]);
+
+  return (
+    <View className="flex-1">
+      <LibraryHeader
+        account={account}
+        slideshowSource={source}
+        onBack={onBack}
+        onSwitchAccount={onSwitchAccount}
+      />
+      {tabs.length > 1 && <CategoryTabs tabs={tabs} selectedKey={tab} onSelect={setTab} />}
+      <ExpiredAccountBanner accountId={accountId} className="mx-4 my-2" />
+      {source?.kind === 'photos' && (
+        <PhotosTab account={account} source={source} month={month} onMonthChange={setMonth} />
+      )}
+      {source?.kind === 'favourites' && <PhotoGrid source={source} empty={NO_FAVOURITES} />}
+      {source?.kind === 'contacts' && <ContactsTab accountId={accountId} source={source} />}
+      {tab === 'albums' && <AlbumsTab accountId={accountId} />}
+      {tab === 'groups' && <GroupList source={{ accountId }} empty={NO_GROUPS} />}
+    </View>
+  );
+}
+
+/** Returns null for the tabs that list no photos. */
+function getPhotoSource(
+  tab: LibraryTab,
+  accountId: string,
+  month: Date | null,
+): RemotePhotoSource | null {
+  if (tab === 'albums' || tab === 'groups') return null;
+  if (tab !== 'photos' || month === null) return { kind: tab, accountId };
+  return { kind: tab, accountId, addedBefore: getNextMonthStart(month).toISOString() };
+}

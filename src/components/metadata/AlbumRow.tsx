@@ -1,0 +1,31 @@
+import type { Album } from '../../types/api';
+import { formatCount } from '../../utils/formatNumber';
+import { getDisplayTitle } from '../../utils/titles';
+import { Thumbnail } from '../photos/Thumbnail';
+import { ListRow } from '../ui/ListRow';
+
+type AlbumRowProps = {
+  album: Album;
+  role: 'checkbox' | 'radio';
+  isChecked: boolean;
+  onPress: () => void;
+};
+
+export function AlbumRow({ album, ...props }: AlbumRowProps) {
+  return (
+    <ListRow
+      leading={
+        <Thumbnail
+          url={album.coverUrl}
+          accountId={album.accountId}
+          itemId={album.id}
+          icon="albums-outline"
+          className="h-12 w-12 rounded-xl"
+        />
+      }
+      title={getDisplayTitle(album)}
+      subtitle={album.count === null ? undefined : formatCount(album.count, 'photo')}
+      {...props}
+    />
+  );
+}

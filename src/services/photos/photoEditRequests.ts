@@ -1,0 +1,52 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type { Photo, PhotoDetails, PhotoEdit, PhotoEditResult } from '../../types/api';
+import { unwrapResponse, type ApiClient } from '../api/apiClient';
+import type { Page } from '../api/paging';
+import { queryKeys } from '../api/queryKeys';
+
+export function sendPhotoEdit(
+  api: ApiClient,
+  { accountId, photoId }: { accountId: string; photoId: string },
+  edit: PhotoEdit,
+): Promise<PhotoEditResult> {
+  const params = { query: { account: accountId }, path: { id: photoId } };
+  return unwrapResponse(api.PATCH('/photos/{id}', { params, body: edit }));
+}
+
+/**
+ * Shows a saved edit everywhere. Lists are patched in place, because refetching costs one service
+ * call for each loaded page; only the albums and groups whose contents changed are refetched.
+ */
+export function applyEditToCache(
+  queryClient: QueryClient,
+  photo: PhotoDetails,
+  edit: PhotoEdit,
+): void {
+  const { accountId } = photo;
+  queryClient.setQueryData(queryKeys.photoDetails(accountId, photo.id), photo);
+  queryClient.setQueriesData<InfiniteData<Page<Photo>>>(
+    { queryKey: queryKeys.photoLists(accountId) },
+    (data) => data && { ...data, pages: data.pages.map((page) => replacePhoto(page, photo)) },
+  );
+
+  const albumIds = [...(edit.addAlbumIds ?? []), ...(edit.removeAlbumIds ?? [])];
+  const groupIds = [...(edit.addGroupIds ?? []), ...(edit.removeGroupIds ?? [])];
+  const haveAlbumsChanged = albumIds.length > 0 || edit.newAlbumTitles !== undefined;
+  const staleKeys = [
+    ...(haveAlbumsChanged ? [queryKeys.albumLists(accountId)] : []),
+    ...albumIds.flatMap((albumId) => [
+      queryKeys.album(accountId, albumId),
+      queryKeys.photoList({ kind: 'album', accountId, albumId }),
+    ]),
+    ...groupIds.flatMap((groupId) => [
+      queryKeys.group(accountId, groupId),
+      queryKeys.photoList({ kind: 'group', accountId, groupId }),
+    ]),
+  ];
+  for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
+}
+
+function replacePhoto(page: Page<Photo>, photo: Photo): Page<Photo> {
+  return { ...page, items: page.items.map((item) => (item.id === photo.id ? photo : item)) };
+}
