@@ -9,9 +9,17 @@ type PhotoImageProps = Omit<ImageProps, 'source'> & { photo: Photo; width: numbe
 
 /** Shows the smallest rendition of `photo` that covers `width` by `height` points. */
 export function PhotoImage({ photo, width, height, ...props }: PhotoImageProps) {
-  const url = selectRenditionUrl(photo, {
+  const pixelSize = {
     width: PixelRatio.getPixelSizeForLayoutSize(width),
     height: PixelRatio.getPixelSizeForLayoutSize(height),
-  });
-  return <RemoteImage url={url} accountId={photo.accountId} itemId={photo.id} {...props} />;
+  };
+  return (
+    <RemoteImage
+      url={selectRenditionUrl(photo, pixelSize)}
+      pixelSize={pixelSize}
+      accountId={photo.accountId}
+      itemId={photo.id}
+      {...props}
+    />
+  );
 }

@@ -8,8 +8,8 @@ const FADE_DURATION_MS = 100;
 export type RemoteImageProps = ImageReference & Omit<ImageProps, 'source'>;
 
 /** An image from a service or from our server. It fills its parent, which carries the label. */
-export function RemoteImage({ url, accountId, itemId, ...props }: RemoteImageProps) {
-  const source = useImageSource({ url, accountId, itemId });
+export function RemoteImage({ url, accountId, itemId, pixelSize, ...props }: RemoteImageProps) {
+  const source = useImageSource({ url, accountId, itemId, pixelSize });
   return (
     <Image
       source={source}

@@ -1,0 +1,11 @@
+import { mergePages } from './paging';
+
+function createPage(ids: string[]) {
+  return { items: ids.map((id) => ({ id })), nextPageToken: null, totalCount: null };
+}
+
+test('keeps the first occurrence of an item that a later page repeats', () => {
+  const items = mergePages([createPage(['a', 'b']), createPage(['b', 'c', 'a'])]);
+
+  expect(items.map((item) => item.id)).toEqual(['a', 'b', 'c']);
+});
