@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useThemeColors } from '../hooks/useThemeColors';
+import { EditPhotoScreen } from '../screens/edit/EditPhotoScreen';
 import { NativeStack } from './NativeStack';
 import { sharedScreens } from './sharedScreens';
 import { TabNavigator } from './TabNavigator';
@@ -35,6 +36,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <NativeStack.Screen name="Tabs" component={TabNavigator} />
         {/* iOS shows a screen above a modal only if that screen is a modal too. */}
         <NativeStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <NativeStack.Screen name="EditPhoto" component={EditPhotoScreen} />
           {sharedScreens}
         </NativeStack.Group>
       </NativeStack.Navigator>

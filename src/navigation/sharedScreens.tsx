@@ -1,8 +1,11 @@
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { AddAccountScreen } from '../screens/accounts/AddAccountScreen';
 import { AlbumScreen } from '../screens/browse/AlbumScreen';
 import { ExploreScreen } from '../screens/browse/ExploreScreen';
 import { GroupScreen } from '../screens/browse/GroupScreen';
 import { GroupSearchScreen } from '../screens/browse/GroupSearchScreen';
 import { PersonScreen } from '../screens/browse/PersonScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { TagSearchScreen } from '../screens/search/TagSearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { NativeStack } from './NativeStack';
@@ -16,6 +19,9 @@ export const sharedScreens = (
     <NativeStack.Screen name="Group" component={GroupScreen} />
     <NativeStack.Screen name="Person" component={PersonScreen} />
     <NativeStack.Screen name="TagSearch" component={TagSearchScreen} />
+    <NativeStack.Screen name="Library" component={LibraryScreen} />
+    <NativeStack.Screen name="Accounts" component={AccountsScreen} />
+    <NativeStack.Screen name="AddAccount" component={AddAccountScreen} />
     <NativeStack.Screen name="About" component={AboutScreen} />
   </>
 );

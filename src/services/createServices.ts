@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../device/deviceAdapters';
+import { createAccountService } from './accounts/accountService';
 import { createAccountStore } from './accounts/accountStore';
 import { createRecentSearches } from './accounts/recentSearches';
 import { createServiceCatalog } from './accounts/serviceCatalog';
@@ -29,6 +30,7 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
     onUnauthorized: (accountId) => void accountStore.markExpired(accountId),
   });
   const getImageRequest = createImageRequestGetter({ apiUrl, getSessionToken });
+  const accountService = createAccountService({ ...device, api, accountStore, serviceCatalog });
 
   const stack = createStackStore({ ...device, getAccounts });
   const stackThumbnails = createStackThumbnails({ ...device, stack, getImageRequest, getAccounts });
@@ -53,7 +55,7 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
 
   /** Starts the background work, after `load`. Returns the function that stops it. */
   function start(): () => void {
-    const stopFunctions = [stackThumbnails.start()];
+    const stopFunctions = [accountService.start(), stackThumbnails.start()];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -65,6 +67,7 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
     queryClient,
     getImageRequest,
     accountStore,
+    accountService,
     serviceCatalog,
     recentSearches,
     stack,

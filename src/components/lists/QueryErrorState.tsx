@@ -1,5 +1,6 @@
-import { useAccount } from '../../hooks/accounts/useAccounts';
+import { useAccount } from '../../hooks/accounts/useAccount';
 import { useLinkAccount } from '../../hooks/accounts/useLinkAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage, isNotFoundError, isSignInError } from '../../services/api/apiError';
 import { EmptyState } from '../ui/EmptyState';
@@ -11,6 +12,7 @@ type QueryErrorStateProps = { error: unknown; accountId: string | null; onRetry:
 export function QueryErrorState({ error, accountId, onRetry }: QueryErrorStateProps) {
   const account = useAccount(accountId);
   const { linkAccount } = useLinkAccount();
+  const navigation = useAppNavigation();
   const isOffline = useIsOffline();
 
   if (account && isSignInError(error)) {
@@ -19,7 +21,17 @@ export function QueryErrorState({ error, accountId, onRetry }: QueryErrorStatePr
         icon="key-outline"
         title="Your sign-in has expired"
         message={`Sign in to ${account.displayName} again to see this.`}
-        action={{ label: 'Sign in again', onPress: () => linkAccount(account.service) }}
+        action={{ label: 'Sign in again', onPress: () => linkAccount(account.service, account.id) }}
+      />
+    );
+  }
+  if (isSignInError(error)) {
+    return (
+      <EmptyState
+        icon="key-outline"
+        title="Sign in to open this"
+        message="The account that can open it is no longer on this device."
+        action={{ label: 'Add account', onPress: () => navigation.push('AddAccount') }}
       />
     );
   }

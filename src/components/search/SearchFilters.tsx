@@ -5,6 +5,7 @@ import type { SearchCriteria } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
+import { ContactFilter } from './ContactFilter';
 import { SearchAreaSheet } from './SearchAreaSheet';
 
 const OWNER_OPTIONS = [
@@ -22,8 +23,8 @@ type SearchFiltersProps = {
 };
 
 export function SearchFilters({ account, criteria, onChange, isDisabled }: SearchFiltersProps) {
-  const [openSheet, setOpenSheet] = useState<'area' | 'contact' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isAreaSheetOpen, setIsAreaSheetOpen] = useState(false);
+  const closeSheet = () => setIsAreaSheetOpen(false);
   const { area } = criteria;
 
   return (
@@ -40,7 +41,7 @@ export function SearchFilters({ account, criteria, onChange, isDisabled }: Searc
           accessibilityLabel={area ? `Location, within ${area.radiusKm} km` : 'Location'}
           isSelected={area !== null}
           isDisabled={isDisabled}
-          onPress={() => setOpenSheet('area')}
+          onPress={() => setIsAreaSheetOpen(true)}
         />
         <View role="radiogroup" aria-label="Owner" className="flex-row gap-2">
           {OWNER_OPTIONS.map(({ owner, label }) => (
@@ -53,6 +54,14 @@ export function SearchFilters({ account, criteria, onChange, isDisabled }: Searc
               onPress={() => onChange({ owner })}
             />
           ))}
+          {account && (
+            <ContactFilter
+              accountId={account.id}
+              owner={criteria.owner}
+              isDisabled={isDisabled}
+              onSelect={(owner) => onChange({ owner })}
+            />
+          )}
         </View>
       </ScrollView>
       <Text variant="caption" className="px-4">
@@ -61,7 +70,7 @@ export function SearchFilters({ account, criteria, onChange, isDisabled }: Searc
           : 'Sign in to Flickr to search your own or your contacts’ photos.'}
       </Text>
       <SearchAreaSheet
-        isOpen={openSheet === 'area'}
+        isOpen={isAreaSheetOpen}
         onClose={closeSheet}
         area={area}
         onSubmit={(nextArea) => {

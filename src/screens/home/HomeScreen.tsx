@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { AccountSwitcher } from '../../components/accounts/AccountSwitcher';
 import { ExploreCard } from '../../components/home/ExploreCard';
 import { SourceIcon } from '../../components/home/SourceIcon';
 import { SourcesSection } from '../../components/home/SourcesSection';
@@ -30,7 +31,9 @@ function TiledHomeView() {
 
   return (
     <Screen>
-      <ScreenHeader title="Lightstack" />
+      <ScreenHeader title="Lightstack">
+        <AccountSwitcher />
+      </ScreenHeader>
       <StatusBanners accountId={activeAccount?.id ?? null} />
       <ScrollView contentContainerClassName="pb-16">
         <ExploreCard

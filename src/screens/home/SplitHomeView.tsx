@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SourcesSidebar, type SourcePane } from '../../components/home/SourcesSidebar';
+import { LibraryView } from '../../components/library/LibraryView';
+import { Screen } from '../../components/ui/Screen';
 import { useActiveAccount, useSetActiveAccount } from '../../hooks/accounts/useActiveAccount';
 import { ExploreView } from '../browse/ExploreScreen';
 import { GroupSearchView } from '../browse/GroupSearchScreen';
@@ -29,6 +31,11 @@ export function SplitHomeView() {
       />
       {pane === 'explore' && <ExploreView />}
       {pane === 'groups' && <GroupSearchView />}
+      {pane === 'library' && accountId && (
+        <Screen>
+          <LibraryView accountId={accountId} />
+        </Screen>
+      )}
       {pane === 'stack' && <StackScreen />}
     </View>
   );

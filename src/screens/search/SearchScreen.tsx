@@ -3,12 +3,14 @@ import { ScrollView, View } from 'react-native';
 
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
+import { RecentSearchList } from '../../components/search/RecentSearchList';
 import { SearchFilters } from '../../components/search/SearchFilters';
 import { TopicSuggestions } from '../../components/search/TopicSuggestions';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
+import { useRecentSearches } from '../../hooks/accounts/useRecentSearches';
 import { usePublicBrowsingAccount } from '../../hooks/photos/usePublicBrowsingAccount';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { SearchCriteria } from '../../services/photos/photoSource';
@@ -25,6 +27,7 @@ export function SearchScreen() {
 function AccountSearch({ account }: { account: Account | null }) {
   const accountId = account?.id ?? null;
   const isOffline = useIsOffline();
+  const { searches, addSearch, clearSearches } = useRecentSearches(accountId);
   const [typedText, setTypedText] = useState('');
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
   const source = useMemo(
@@ -37,6 +40,7 @@ function AccountSearch({ account }: { account: Account | null }) {
     const text = (changes.text ?? typedText).trim();
     setTypedText(text);
     setCriteria({ ...criteria, ...changes, text });
+    if (text !== '') void addSearch(text);
   };
 
   return (
@@ -82,6 +86,11 @@ function AccountSearch({ account }: { account: Account | null }) {
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="max-w-form px-4 pb-6"
         >
+          <RecentSearchList
+            searches={searches}
+            onSelect={(text) => searchPhotos({ text })}
+            onClear={() => void clearSearches()}
+          />
           <TopicSuggestions onSelect={(text) => searchPhotos({ text })} />
         </ScrollView>
       )}
