@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
 import { AccountSheet } from '../accounts/AccountSheet';
+import { SlideshowButton } from '../grid/SlideshowButton';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -75,13 +76,7 @@ export function LibraryHeader({
       </View>
       <View className="flex-row gap-1">
         {canSearch && <IconButton icon="search" label="Search photos" onPress={openSearch} />}
-        {slideshowSource && (
-          <IconButton
-            icon="play"
-            label="Slideshow"
-            onPress={() => navigation.push('Slideshow', { source: slideshowSource })}
-          />
-        )}
+        {slideshowSource && <SlideshowButton source={slideshowSource} />}
       </View>
       <AccountSheet
         title="Switch account"

@@ -6,9 +6,9 @@ import { useServiceInfo } from '../../hooks/accounts/useServiceInfo';
 import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
 import { getNextMonthStart } from '../../utils/months';
-import { ExpiredAccountBanner } from '../accounts/ExpiredAccountBanner';
 import { PhotoGrid } from '../grid/PhotoGrid';
 import { GroupList } from '../groups/GroupList';
+import { StatusBanners } from '../lists/StatusBanners';
 import { CategoryTabs } from '../ui/CategoryTabs';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -71,8 +71,8 @@ function AccountLibrary({ account, onBack, onSwitchAccount }: AccountLibraryProp
         onBack={onBack}
         onSwitchAccount={onSwitchAccount}
       />
+      <StatusBanners accountId={accountId} />
       {tabs.length > 1 && <CategoryTabs tabs={tabs} selectedKey={tab} onSelect={setTab} />}
-      <ExpiredAccountBanner accountId={accountId} className="mx-4 my-2" />
       {source?.kind === 'photos' && (
         <PhotosTab account={account} source={source} month={month} onMonthChange={setMonth} />
       )}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
 import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
 
 import type { MetadataControl } from '../../hooks/metadata/useMetadataForm';
 import { useThemeColors } from '../../hooks/useThemeColors';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import { AccountCard } from '../../components/accounts/AccountCard';
+import { AccountRow } from '../../components/accounts/AccountRow';
 import { SignOutSheet } from '../../components/accounts/SignOutSheet';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -31,7 +31,7 @@ export function AccountsScreen() {
       ) : (
         <ScrollView contentContainerClassName="px-4 pb-8">
           {accounts.map((account) => (
-            <AccountCard
+            <AccountRow
               key={account.id}
               account={account}
               onOpen={() => navigation.push('Library', { accountId: account.id })}

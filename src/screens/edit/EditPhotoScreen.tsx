@@ -1,9 +1,10 @@
+import { View } from 'react-native';
+
 import { QueryErrorState } from '../../components/lists/QueryErrorState';
 import { EditPhotoForm } from '../../components/metadata/EditPhotoForm';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
-import { View } from 'react-native';
 import { useEditablePhoto } from '../../hooks/metadata/usePhotoEdit';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../navigation/types';

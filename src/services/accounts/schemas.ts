@@ -1,19 +1,7 @@
 import { z } from 'zod';
 
 import type { Account, Service } from '../../types/api';
-
-const serviceIdSchema = z.enum([
-  'flickr',
-  'smugmug',
-  'dropbox',
-  'google_drive',
-  'onedrive',
-  'box',
-  'nextcloud',
-  'pcloud',
-  'facebook',
-  'instagram',
-]);
+import { serviceIdSchema } from '../storage/apiEnums';
 
 export const accountSchema = z.object({
   id: z.string(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_DEGREES } from '../../utils/coordinates';
 import { formatNumber } from '../../utils/formatNumber';
-import { PRIVACY_LEVELS } from './privacy';
+import { privacySchema } from '../storage/apiEnums';
 import { mergeTags, parseTags } from './tags';
 
 export const MAX_TITLE_LENGTH = 255;
@@ -62,7 +62,7 @@ export const metadataSchema = z.object({
   caption: buildTextSchema('caption', MAX_CAPTION_LENGTH),
   tags: tagsSchema,
   /** Null until the user chooses: an audience is never assumed. */
-  privacy: z.enum(PRIVACY_LEVELS).nullable(),
+  privacy: privacySchema.nullable(),
   albums: z.array(z.object({ id: z.string(), title: z.string() })),
   newAlbumTitles: z.array(buildTextSchema('album name', MAX_TITLE_LENGTH)),
   groups: z.array(z.object({ id: z.string(), name: z.string() })),

@@ -14,16 +14,16 @@ const STATUS_LABELS: Record<Account['status'], string> = {
   revoked: 'Access revoked',
 };
 
-type AccountCardProps = { account: Account; onOpen: () => void; onSignOut: () => void };
+type AccountRowProps = { account: Account; onOpen: () => void; onSignOut: () => void };
 
-export function AccountCard({ account, onOpen, onSignOut }: AccountCardProps) {
+export function AccountRow({ account, onOpen, onSignOut }: AccountRowProps) {
   const serviceName = useServiceInfo(account.service)?.name ?? '';
   const { displayName, status } = account;
   const isActive = status === 'active';
   const statusColor = isActive ? 'success' : 'on-highlight';
 
   return (
-    <View testID="account-card" className="gap-2 border-b border-border py-3">
+    <View testID="account-row" className="gap-2 border-b border-border py-3">
       <View className="flex-row items-center gap-3">
         <Pressable
           role="button"
