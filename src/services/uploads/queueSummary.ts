@@ -9,6 +9,7 @@ export type QueueSummary = {
   failedCount: number;
   byteCount: number;
   sentByteCount: number;
+  sentFraction: number;
   remainingSeconds: number | null;
 };
 
@@ -48,6 +49,7 @@ export function summariseQueue(state: QueueState, progress: ProgressState): Queu
     failedCount: jobs.filter((job) => job.state === 'failed').length,
     byteCount,
     sentByteCount,
+    sentFraction: sentByteCount / Math.max(byteCount, 1),
     remainingSeconds: bytesPerSecond ? (byteCount - sentByteCount) / bytesPerSecond : null,
   };
 }

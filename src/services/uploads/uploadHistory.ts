@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStore } from '../../device/keyValueStore';
+import type { Privacy } from '../../types/api';
+import { privacySchema } from '../storage/apiEnums';
 import { createRecordStore } from '../storage/recordStore';
-import { privacySchema, type UploadJob } from './uploadJob';
+import type { UploadJob } from './uploadJob';
 
 const MAX_UPLOAD_RECORD_COUNT = 10_000;
 
 const uploadRecordSchema = z.object({ id: z.string(), createdAt: z.number() });
 const privacyRecordSchema = z.object({ id: z.string(), privacy: privacySchema });
-
-type Privacy = z.infer<typeof privacySchema>;
 
 export type UploadHistoryState = {
   uploadKeys: ReadonlySet<string>;

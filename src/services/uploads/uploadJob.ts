@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const privacySchema = z.enum(['public', 'friends', 'family', 'friendsFamily', 'private']);
+import { privacySchema } from '../storage/apiEnums';
 
 const uploadRequestSchema = z.object({
   accountId: z.string(),

@@ -139,6 +139,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     historyStore: history.store,
     load,
     enqueue,
+    createBatchId: dependencies.createId,
     setForeground,
     updateSettings,
     retryJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'retried' }),

@@ -1,0 +1,76 @@
+import { formatBytes, formatCount, formatNumber } from '../../utils/formatNumber';
+import {
+  getDraftLocation,
+  MAX_UPLOAD_BYTE_COUNT,
+  type DraftIssue,
+  type DraftPhoto,
+} from './draftPhoto';
+
+const FORMAT_NAMES: Record<string, string> = {
+  'image/jpeg': 'JPEG',
+  'image/png': 'PNG',
+  'image/gif': 'GIF',
+  'image/tiff': 'TIFF',
+  'image/bmp': 'BMP',
+  'image/webp': 'WebP',
+  'image/avif': 'AVIF',
+  'image/heic': 'HEIC',
+  'image/x-adobe-dng': 'DNG',
+  'image/x-dcraw': 'RAW',
+};
+
+export type TargetNames = { serviceName: string; accountName: string };
+
+export function getFormatName({ inspection }: DraftPhoto): string | null {
+  return FORMAT_NAMES[inspection?.mimeType ?? ''] ?? null;
+}
+
+/** Claims only what the files carry: "3 originals · 24 MB · camera data and GPS kept". */
+export function describeSelection(photos: DraftPhoto[]): string {
+  const readCount = photos.filter(({ inspection }) => inspection).length;
+  if (readCount < photos.length)
+    return `Reading ${formatNumber(readCount + 1)} of ${formatNumber(photos.length)}…`;
+
+  const byteCount = photos.reduce((total, { file }) => total + file.byteCount, 0);
+  const keptData = [
+    photos.some(({ inspection }) => inspection?.takenAt) && 'camera data',
+    photos.some(({ inspection }) => inspection?.location) && 'GPS',
+  ].filter(Boolean);
+  const parts = [formatCount(photos.length, 'original'), formatBytes(byteCount)];
+  return [...parts, ...(keptData.length > 0 ? [`${keptData.join(' and ')} kept`] : [])].join(' · ');
+}
+
+export function describeIssue(issue: DraftIssue, photos: DraftPhoto[], names: TargetNames): string {
+  const count = photos.length;
+  if (issue === 'duplicate') {
+    const subject = count === 1 ? '1 photo was' : `${formatNumber(count)} photos were`;
+    return `${subject} already sent to ${names.accountName} from this device.`;
+  }
+  if (issue === 'too_large') {
+    return `${formatCount(count, 'file is', 'files are')} over the ${formatBytes(MAX_UPLOAD_BYTE_COUNT)} limit.`;
+  }
+  const formats = new Set(photos.map((photo) => getFormatName(photo) ?? 'unknown format'));
+  return `${names.serviceName} doesn’t take ${formatCount(count, 'file')} here (${[...formats].join(', ')}).`;
+}
+
+/** Explains what the location choice does to these files, or returns null if it is self-evident. */
+export function describeLocationChoice(
+  photos: DraftPhoto[],
+  mode: 'exif' | 'manual' | 'none',
+): string | null {
+  if (photos.some(({ inspection }) => !inspection)) return null;
+  if (mode !== 'exif') {
+    const hasGps = photos.some(({ inspection }) => inspection?.location);
+    return hasGps
+      ? 'The file itself keeps its GPS, so anyone who can download the original can read it.'
+      : null;
+  }
+  const missingCount = photos.filter(
+    (photo) => !getDraftLocation(photo) && !photo.overrides.location,
+  ).length;
+  if (missingCount === 0) return null;
+  if (missingCount < photos.length) {
+    return `No location was found in ${formatCount(missingCount, 'photo')}. Tap a photo to give it a pin.`;
+  }
+  return `No location was found in ${missingCount === 1 ? 'this photo' : 'these photos'}. Tap Location to drop a pin.`;
+}
