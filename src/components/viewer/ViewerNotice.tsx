@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { PagedList } from '../../hooks/usePagedList';
+import type { ImageLoads } from '../../hooks/viewer/useImageLoads';
+import { useSettledPhotoDetails } from '../../hooks/viewer/useSettledPhotoDetails';
+import { useSignInPrompt, type Notice } from '../../hooks/viewer/useSignInPrompt';
+import { isNotFoundError } from '../../services/api/apiError';
+import type { PhotoSource } from '../../services/photos/photoSource';
+import type { Photo } from '../../types/api';
+import { Banner } from '../ui/Banner';
+
+export const PHOTO_GONE_MESSAGE = 'This photo was deleted or made private.';
+
+type ViewerNoticeProps = {
+  source: PhotoSource;
+  list: PagedList<Photo>;
+  photo: Photo;
+  loads: ImageLoads;
+};
+
+/** Says why the current photo, or the one after it, cannot be shown in full. */
+export function ViewerNotice(props: ViewerNoticeProps) {
+  const notice = useNotice(props);
+  if (!notice) return null;
+  return (
+    <View className="w-full max-w-form self-center px-4 pb-3">
+      <Banner {...notice} />
+    </View>
+  );
+}
+
+function useNotice({ source, list, photo, loads }: ViewerNoticeProps): Notice | null {
+  const isOffline = useIsOffline();
+  const signInPrompt = useSignInPrompt(photo);
+  const hasImageFailed = loads.failedPhotoIds.includes(photo.id);
+  // A stack item can outlive its photo, and only the service knows whether it has.
+  const needsCheck = source.kind === 'stack' && !isOffline && !signInPrompt;
+  const details = useSettledPhotoDetails(photo, needsCheck);
+
+  if (signInPrompt && !isOffline) return signInPrompt;
+  if (isNotFoundError(details.error)) return { message: PHOTO_GONE_MESSAGE };
+  if (hasImageFailed) {
+    const message = isOffline
+      ? 'The full-size photo isn’t saved on this device.'
+      : 'The full-size photo didn’t load.';
+    return { message, action: { label: 'Try again', onPress: loads.retryFailures } };
+  }
+  if (list.nextPageError && photo === list.items.at(-1)) {
+    const action = { label: 'Try again', onPress: list.loadNextPage };
+    return { message: 'The next photos didn’t load.', action };
+  }
+  return null;
+}

@@ -1,0 +1,51 @@
+import { Image, type ImageRef } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/ServicesContext';
+import {
+  createSlideshowPlayer,
+  type PlayerState,
+  type SlideshowPlayer,
+} from '../../services/slideshow/player';
+import type { Photo } from '../../types/api';
+import type { PagedList } from '../usePagedList';
+
+/** The next page loads while this many photos remain. Shuffle keeps more to choose from. */
+const PREFETCH_PHOTO_COUNT = 10;
+const SHUFFLE_PREFETCH_PHOTO_COUNT = 150;
+
+export type Slideshow = PlayerState<ImageRef> & {
+  player: SlideshowPlayer<ImageRef>;
+  nextPhoto: Photo | undefined;
+};
+
+/** Plays `list` for as long as the caller is mounted, loading further pages as it goes. */
+export function useSlideshow(list: PagedList<Photo>, startPhotoId: string | undefined): Slideshow {
+  const { getImageRequest } = useServices();
+  const [player] = useState(() =>
+    createSlideshowPlayer({
+      startPhotoId,
+      loadImage: (photo) => Image.loadAsync(getImageRequest(photo.largeUrl, photo.accountId)),
+      random: Math.random,
+    }),
+  );
+  const state = useStore(player.store);
+  const { items, hasNextPage, nextPageError, loadNextPage } = list;
+
+  // After a failed page the loaded photos loop, and the page is requested again near their end.
+  const isComplete = !hasNextPage || Boolean(nextPageError);
+  useEffect(() => player.setPhotos(items, isComplete), [player, items, isComplete]);
+  useEffect(() => player.stop, [player]);
+
+  const remainingCount = state.sequence?.upcoming.length;
+  const prefetchCount = state.isShuffled ? SHUFFLE_PREFETCH_PHOTO_COUNT : PREFETCH_PHOTO_COUNT;
+  const needsNextPage = remainingCount !== undefined && remainingCount <= prefetchCount;
+  const currentId = state.sequence?.currentId;
+  useEffect(() => {
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage, currentId, items.length, loadNextPage]);
+
+  const nextId = state.status === 'loading' ? currentId : state.sequence?.upcoming[0];
+  return { ...state, player, nextPhoto: items.find((photo) => photo.id === nextId) };
+}
