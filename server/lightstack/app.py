@@ -1,0 +1,61 @@
+"""The application factory."""
+
+from collections.abc import Mapping
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from lightstack.api import install_api
+from lightstack.backends import Backends
+from lightstack.celery_app import create_celery_app
+from lightstack.config import Settings
+from lightstack.connectors.capabilities import Service
+from lightstack.extensions import db, jwt, migrate
+from lightstack.logs import install_request_logging
+from lightstack.rate_limits import install_rate_limits
+from lightstack.registry import ConnectorDefinition, create_connectors
+from lightstack.response_cache import ResponseCache
+from lightstack.runtime import Runtime
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+DATABASE_TIMEOUT_SECONDS = 5
+
+
+def create_app(
+    settings: Settings, backends: Backends, definitions: Mapping[Service, ConnectorDefinition]
+) -> Flask:
+    app = Flask("lightstack", static_folder=None)
+    app.config.update(_build_flask_config(settings))
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    app.extensions["lightstack"] = Runtime(
+        settings=settings,
+        backends=backends,
+        connectors=create_connectors(definitions, settings, backends),
+        response_cache=ResponseCache(backends, settings.failure_cache_seconds),
+    )
+    db.init_app(app)
+    migrate.init_app(app, db)
+    jwt.init_app(app)
+    create_celery_app(app, backends)
+    install_request_logging(app)
+    install_rate_limits(app, backends)
+    install_api(app)
+    return app
+
+
+def _build_flask_config(settings: Settings) -> dict[str, object]:
+    return {
+        "JWT_SECRET_KEY": settings.session_secret_key.get_secret_value(),
+        # A session ends when its account's row is deleted, which every request checks.
+        "JWT_ACCESS_TOKEN_EXPIRES": False,
+        "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
+        "SQLALCHEMY_DATABASE_URI": settings.database_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+            "hide_parameters": True,
+            "pool_pre_ping": True,
+            "pool_size": settings.database_pool_size,
+            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+        },
+    }

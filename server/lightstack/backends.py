@@ -1,0 +1,46 @@
+"""Where the cache, the rate limits, the task queue and live events keep their shared state."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+
+# Longer than the service deadline, so that a lock outlives the call that it protects.
+CACHE_LOCK_TIMEOUT_SECONDS = 27
+CACHE_LOCK_POLL_SECONDS = 0.01
+REDIS_TIMEOUT_SECONDS = 2
+
+
+@dataclass(frozen=True, kw_only=True)
+class Backends:
+    cache_backend: str
+    cache_arguments: Mapping[str, object] = field(repr=False)
+    rate_limit_storage_url: str = field(repr=False)
+    rate_limit_storage_options: Mapping[str, float] = field(default_factory=dict)
+    celery_config: Mapping[str, object] = field(repr=False)
+    message_queue_url: str | None = field(repr=False)
+    key_prefix: str = "lightstack"
+
+
+def create_redis_backends(redis_url: str, key_prefix: str = "lightstack") -> Backends:
+    timeouts = {
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    }
+    return Backends(
+        cache_backend="dogpile.cache.redis",
+        cache_arguments={
+            "url": redis_url,
+            "distributed_lock": True,
+            "thread_local_lock": False,
+            "lock_timeout": CACHE_LOCK_TIMEOUT_SECONDS,
+            "lock_sleep": CACHE_LOCK_POLL_SECONDS,
+            **timeouts,
+        },
+        rate_limit_storage_url=redis_url,
+        rate_limit_storage_options=timeouts,
+        celery_config={
+            "broker_url": redis_url,
+            "broker_transport_options": {"global_keyprefix": f"{key_prefix}:"},
+        },
+        message_queue_url=redis_url,
+        key_prefix=key_prefix,
+    )

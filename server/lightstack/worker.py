@@ -1,0 +1,7 @@
+"""The production entry point of `celery -A lightstack.worker worker` and `... beat`."""
+
+from celery import Celery
+
+from lightstack.wsgi import app as flask_app
+
+celery: Celery = flask_app.extensions["celery"]
