@@ -10,8 +10,10 @@ import { View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { ToastHost } from '../components/ui/ToastHost';
+import { UploadQueueEffects } from '../components/uploads/UploadQueueEffects';
 import { useThemeColors } from '../hooks/useThemeColors';
 import { EditPhotoScreen } from '../screens/edit/EditPhotoScreen';
+import { ComposerScreen } from '../screens/uploads/ComposerScreen';
 import { NativeStack } from './NativeStack';
 import { sharedScreens } from './sharedScreens';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +31,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
+      <UploadQueueEffects />
       <NativeStack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RootScreenLayout>{children}</RootScreenLayout>}
@@ -37,6 +40,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         {/* iOS shows a screen above a modal only if that screen is a modal too. */}
         <NativeStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
           <NativeStack.Screen name="EditPhoto" component={EditPhotoScreen} />
+          <NativeStack.Screen name="Composer" component={ComposerScreen} />
           {sharedScreens}
         </NativeStack.Group>
       </NativeStack.Navigator>

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabBar } from '../components/navigation/TabBar';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { UploadProgressPill } from '../components/uploads/UploadProgressPill';
 import { useLayout } from '../hooks/useLayout';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -13,6 +16,9 @@ import { sharedScreens } from './sharedScreens';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+/** Uploads shows the progress itself, and on Stack the pill would cover "Email all". */
+const ROUTES_WITHOUT_UPLOAD_PILL = ['Uploads', 'Stack'];
 
 export function TabNavigator() {
   const isCompact = useLayout() === 'compact';
@@ -41,10 +47,31 @@ function TabStack({ name, screen }: TabStackProps) {
   return (
     <NativeStack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children, route }) => (
+        <TabScreenLayout routeName={route.name}>{children}</TabScreenLayout>
+      )}
     >
       <NativeStack.Screen name={name} component={screen} />
       {sharedScreens}
     </NativeStack.Navigator>
+  );
+}
+
+function TabScreenLayout({ routeName, children }: { routeName: string; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const bottom = useLayout() === 'compact' ? 0 : insets.bottom;
+  return (
+    <View className="flex-1">
+      <ErrorBoundary>{children}</ErrorBoundary>
+      {!ROUTES_WITHOUT_UPLOAD_PILL.includes(routeName) && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 items-center"
+          style={{ bottom }}
+        >
+          <UploadProgressPill />
+        </View>
+      )}
+    </View>
   );
 }

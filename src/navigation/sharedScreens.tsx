@@ -8,6 +8,7 @@ import { PersonScreen } from '../screens/browse/PersonScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { TagSearchScreen } from '../screens/search/TagSearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { UploadsScreen } from '../screens/uploads/UploadsScreen';
 import { NativeStack } from './NativeStack';
 
 /** Screens that open inside whichever tab is current, or above the viewer. */
@@ -22,6 +23,7 @@ export const sharedScreens = (
     <NativeStack.Screen name="Library" component={LibraryScreen} />
     <NativeStack.Screen name="Accounts" component={AccountsScreen} />
     <NativeStack.Screen name="AddAccount" component={AddAccountScreen} />
+    <NativeStack.Screen name="Uploads" component={UploadsScreen} />
     <NativeStack.Screen name="About" component={AboutScreen} />
   </>
 );
