@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { useLayout } from '../../hooks/useLayout';
+import { useGridRowHeight } from '../../hooks/useGridRowHeight';
 import type { ImageLoads } from '../../hooks/viewer/useImageLoads';
 import { usePagerDrag } from '../../hooks/viewer/usePagerDrag';
 import { useZoom } from '../../hooks/viewer/useZoom';
@@ -48,7 +48,7 @@ function getContentSize(photo: Photo, loads: ImageLoads, viewport: Size): Size {
 export function PhotoPager(props: PhotoPagerProps) {
   const { photos, photo, index, viewport, dragY, loads, onIndexChange, onTap } = props;
   const { gesture, position, zoom } = usePagerGestures(props);
-  const thumbnailHeight = useLayout() === 'compact' ? 130 : 220;
+  const thumbnailHeight = useGridRowHeight();
   const firstIndex = Math.max(0, index - 1);
 
   function runAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
