@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+    './modules/external-display/app.plugin.js',
   ],
 };
 

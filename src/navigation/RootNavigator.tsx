@@ -13,7 +13,9 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { UploadQueueEffects } from '../components/uploads/UploadQueueEffects';
 import { useThemeColors } from '../hooks/useThemeColors';
 import { EditPhotoScreen } from '../screens/edit/EditPhotoScreen';
+import { SlideshowScreen } from '../screens/slideshow/SlideshowScreen';
 import { ComposerScreen } from '../screens/uploads/ComposerScreen';
+import { ViewerScreen } from '../screens/viewer/ViewerScreen';
 import { NativeStack } from './NativeStack';
 import { sharedScreens } from './sharedScreens';
 import { TabNavigator } from './TabNavigator';
@@ -37,6 +39,14 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         screenLayout={({ children }) => <RootScreenLayout>{children}</RootScreenLayout>}
       >
         <NativeStack.Screen name="Tabs" component={TabNavigator} />
+        <NativeStack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
+          <NativeStack.Screen name="Viewer" component={ViewerScreen} />
+          <NativeStack.Screen
+            name="Slideshow"
+            component={SlideshowScreen}
+            options={{ autoHideHomeIndicator: true }}
+          />
+        </NativeStack.Group>
         {/* iOS shows a screen above a modal only if that screen is a modal too. */}
         <NativeStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
           <NativeStack.Screen name="EditPhoto" component={EditPhotoScreen} />

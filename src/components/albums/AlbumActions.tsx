@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useStackActions } from '../../hooks/stack/useStackActions';
@@ -5,6 +6,7 @@ import { useIsInStack } from '../../hooks/stack/useStackItems';
 import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
 import { joinSummary } from '../../utils/summaries';
+import { ShareSheet } from '../sharing/ShareSheet';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
@@ -12,6 +14,7 @@ import { Text } from '../ui/Text';
 export function AlbumActions({ album }: { album: Album }) {
   const isInStack = useIsInStack(album.id);
   const { toggleInStack } = useStackActions();
+  const [isSharing, setIsSharing] = useState(false);
   return (
     <View className="px-4 pb-2">
       <Text variant="secondary">
@@ -24,7 +27,9 @@ export function AlbumActions({ album }: { album: Album }) {
           isSelected={isInStack}
           onPress={() => toggleInStack(album)}
         />
+        <Chip icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
       </View>
+      <ShareSheet item={album} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </View>
   );
 }

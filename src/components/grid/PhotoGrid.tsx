@@ -1,11 +1,11 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MEDIUM_LAYOUT_MIN_WIDTH } from '../../config/theme';
 import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useViewedPhotoListener } from '../../hooks/photos/useViewedPhoto';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGridRowHeight } from '../../hooks/useGridRowHeight';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Photo } from '../../types/api';
@@ -16,9 +16,6 @@ import type { EmptyStateProps } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { GridSkeleton } from './GridSkeleton';
 import { PhotoTile } from './PhotoTile';
-
-const PHONE_ROW_HEIGHT = 130;
-const TABLET_ROW_HEIGHT = 220;
 
 type PhotoGridProps = {
   /** Memoise it: a new object re-renders every visible tile. */
@@ -33,9 +30,7 @@ export function PhotoGrid({ source, empty, header }: PhotoGridProps) {
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<GridRow>>(null);
   const [rowWidth, onLayout] = useMeasuredWidth();
-  const window = useWindowDimensions();
-  const isTablet = Math.min(window.width, window.height) >= MEDIUM_LAYOUT_MIN_WIDTH;
-  const targetHeight = isTablet ? TABLET_ROW_HEIGHT : PHONE_ROW_HEIGHT;
+  const targetHeight = useGridRowHeight();
 
   const rows = useMemo(() => {
     const getRows = source.kind === 'photos' ? getPhotoRowsByMonth : getPhotoRows;

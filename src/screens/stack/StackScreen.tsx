@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
 import { StackList } from '../../components/stack/StackList';
+import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
@@ -10,6 +11,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
+import { useEmailLinks } from '../../hooks/sharing/useEmailLinks';
 import { useStackActions } from '../../hooks/stack/useStackActions';
 import { useStackItems } from '../../hooks/stack/useStackItems';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -19,6 +21,7 @@ export function StackScreen() {
   const navigation = useAppNavigation();
   const items = useStackItems();
   const { clearStack } = useStackActions();
+  const { emailLinks, sheetProps: emailSheetProps } = useEmailLinks();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const hasItems = items.length > 0;
 
@@ -41,7 +44,15 @@ export function StackScreen() {
         <Text variant="secondary">Only on this device</Text>
       </View>
       {hasItems ? (
-        <StackList items={items} />
+        <>
+          <StackList items={items} />
+          <Button
+            label="Email all"
+            icon="mail"
+            className="mx-4 my-3"
+            onPress={() => emailLinks(items)}
+          />
+        </>
       ) : (
         <EmptyState
           icon="layers-outline"
@@ -50,6 +61,7 @@ export function StackScreen() {
           action={{ label: 'Explore photos', onPress: () => navigation.push('Explore') }}
         />
       )}
+      <ConfirmSheet {...emailSheetProps} />
       <ConfirmSheet
         isOpen={isConfirmingClear}
         title="Clear your stack?"
