@@ -1,0 +1,126 @@
+"""Reads from the index. A page of photos costs the same whatever the library's size."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import Select, exists, func, select, tuple_, update
+from sqlalchemy.orm import Session
+
+from lightstack.connectors.errors import NotFoundError
+from lightstack.connectors.storage import RemoteFile
+from lightstack.connectors.values import parse_coordinates
+from lightstack.file_index.models import IndexedDirectory, IndexedFile
+from lightstack.file_index.page_tokens import SortKey
+from lightstack.file_index.session import open_transaction
+
+_NEWEST_FIRST = (IndexedFile.modified_at.desc(), IndexedFile.remote_id.desc())
+_IS_IN_DIRECTORY = (IndexedFile.account_id == IndexedDirectory.account_id) & (
+    IndexedFile.directory_id == IndexedDirectory.remote_id
+)
+
+
+@dataclass(frozen=True)
+class DirectorySummary:
+    directory: IndexedDirectory
+    file_count: int
+    newest_file: RemoteFile | None
+
+
+def get_file(account_id: str, remote_id: str) -> RemoteFile:
+    with open_transaction() as session:
+        row = session.get(IndexedFile, (account_id, remote_id))
+    if row is None:
+        raise NotFoundError(detail="The file is not in the account's index")
+    return _convert_row(row)
+
+
+def list_files(
+    account_id: str, directory_id: str | None, after: SortKey | None, limit: int
+) -> list[RemoteFile]:
+    statement = select(IndexedFile).filter_by(account_id=account_id)
+    if directory_id is not None:
+        statement = statement.filter_by(directory_id=directory_id)
+    if after is not None:
+        statement = statement.where(tuple_(IndexedFile.modified_at, IndexedFile.remote_id) < after)
+    with open_transaction() as session:
+        rows = session.scalars(statement.order_by(*_NEWEST_FIRST).limit(limit)).all()
+    return [_convert_row(row) for row in rows]
+
+
+def get_directory(account_id: str, remote_id: str) -> DirectorySummary:
+    statement = select(IndexedDirectory).filter_by(account_id=account_id, remote_id=remote_id)
+    with open_transaction() as session:
+        summaries = _summarise_directories(session, statement)
+    if not summaries:
+        raise NotFoundError(detail="The directory is not in the account's index")
+    return summaries[0]
+
+
+def list_directories(
+    account_id: str, offset: int, limit: int
+) -> tuple[Sequence[DirectorySummary], int]:
+    """Return a page of the directories that directly hold a photo, by name, and their count."""
+    statement = (
+        select(IndexedDirectory)
+        .filter_by(account_id=account_id)
+        .where(exists().where(_IS_IN_DIRECTORY).correlate(IndexedDirectory))
+    )
+    order = (func.lower(IndexedDirectory.name).nulls_first(), IndexedDirectory.remote_id)
+    with open_transaction() as session:
+        count = session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
+        page = statement.order_by(*order).offset(offset).limit(limit)
+        return _summarise_directories(session, page), count
+
+
+def save_content_values(account_id: str, file: RemoteFile) -> None:
+    """Store what was read from the file, for listings, unless its content has changed since."""
+    statement = (
+        update(IndexedFile)
+        .filter_by(account_id=account_id, remote_id=file.remote_id, version=file.version)
+        .values(
+            width=file.width,
+            height=file.height,
+            taken_at=file.taken_at,
+            lat=file.location.lat if file.location else None,
+            lon=file.location.lon if file.location else None,
+        )
+    )
+    with open_transaction() as session:
+        session.execute(statement)
+
+
+def _summarise_directories(
+    session: Session, statement: Select[IndexedDirectory]
+) -> list[DirectorySummary]:
+    file_count = select(func.count()).where(_IS_IN_DIRECTORY).correlate(IndexedDirectory)
+    newest_id = select(IndexedFile.remote_id).where(_IS_IN_DIRECTORY).correlate(IndexedDirectory)
+    newest_id = newest_id.order_by(*_NEWEST_FIRST).limit(1)
+    rows = session.execute(
+        statement.add_columns(file_count.scalar_subquery(), newest_id.scalar_subquery())
+    ).all()
+    cover_keys = [(directory.account_id, cover_id) for directory, _, cover_id in rows if cover_id]
+    is_cover = tuple_(IndexedFile.account_id, IndexedFile.remote_id).in_(cover_keys)
+    covers = {
+        row.remote_id: _convert_row(row)
+        for row in session.scalars(select(IndexedFile).where(is_cover))
+    }
+    return [
+        DirectorySummary(directory, count, covers.get(cover_id))
+        for directory, count, cover_id in rows
+    ]
+
+
+def _convert_row(row: IndexedFile) -> RemoteFile:
+    return RemoteFile(
+        remote_id=row.remote_id,
+        directory_id=row.directory_id,
+        name=row.name,
+        version=row.version,
+        modified_at=row.modified_at,
+        path=row.path,
+        width=row.width,
+        height=row.height,
+        taken_at=row.taken_at,
+        location=parse_coordinates(row.lat, row.lon),
+        link=row.link,
+    )

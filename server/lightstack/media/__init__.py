@@ -1,0 +1,1 @@
+"""Renditions and originals of indexed files, which only this server can fetch."""
