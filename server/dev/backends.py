@@ -11,7 +11,7 @@ def create_memory_backends() -> Backends:
         cache_arguments={},
         rate_limit_storage_url="memory://",
         celery_config={
-            "broker_url": "memory://",
+            "broker_url": "memory://localhost",
             "broker_transport_options": {"polling_interval": BROKER_POLL_SECONDS},
         },
         message_queue_url=None,

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from contextlib import ExitStack
 
 from celery import Celery
-from celery.beat import EmbeddedService
+from celery.beat import Service as BeatService
 from flask import Flask
 from flask_cors import CORS
 from flask_migrate import upgrade
@@ -37,7 +37,6 @@ class DevelopmentServer(BaseApplication):
         self._options = options
         self._settings = settings
         self._real_connectors = real_connectors
-        # Keeps the simulators running until the process exits.
         self._resources = ExitStack()
         super().__init__()
 
@@ -50,6 +49,7 @@ class DevelopmentServer(BaseApplication):
             "threads": REQUEST_THREAD_COUNT,
             "timeout": 120,
             "worker_class": "gthread",
+            "worker_exit": lambda _arbiter, _worker: self._resources.close(),
         }
         for name, value in config.items():
             self.cfg.set(name, value)
@@ -94,4 +94,4 @@ def start_worker_threads(celery_app: Celery) -> None:
         without_mingle=True,
     )
     threading.Thread(target=worker.start, daemon=True).start()
-    EmbeddedService(celery_app, thread=True).start()
+    threading.Thread(target=BeatService(celery_app).start, daemon=True).start()

@@ -5,6 +5,7 @@ from flask_smorest import Api
 
 from lightstack import status_routes
 from lightstack.accounts import routes as account_routes
+from lightstack.accounts.auth import guard_account_parameter
 from lightstack.connectors.deadline import set_deadline
 from lightstack.error_handlers import install_error_handlers
 from lightstack.photos.routes import albums, groups, people, photos
@@ -34,6 +35,7 @@ def install_api(app: Flask) -> Api:
         api.register_blueprint(blueprint)
     install_error_handlers(app)
     app.before_request(lambda: set_deadline(SERVICE_DEADLINE_SECONDS))
+    app.before_request(guard_account_parameter)
     app.teardown_request(lambda _error: set_deadline(None))
     app.after_request(_add_default_headers)
     return api

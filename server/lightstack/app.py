@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 
 from flask import Flask
-from werkzeug.middleware.proxy_fix import ProxyFix
+from jwt import Key
 
 from lightstack.api import install_api
 from lightstack.backends import Backends
@@ -26,8 +26,6 @@ def create_app(
 ) -> Flask:
     app = Flask("lightstack", static_folder=None)
     app.config.update(_build_flask_config(settings))
-    proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
     app.extensions["lightstack"] = Runtime(
         settings=settings,
         backends=backends,
@@ -46,7 +44,7 @@ def create_app(
 
 def _build_flask_config(settings: Settings) -> dict[str, object]:
     return {
-        "JWT_SECRET_KEY": settings.session_secret_key.get_secret_value(),
+        "JWT_SECRET_KEY": Key.load(settings.session_secret_key.get_secret_value(), "HS256"),
         # A session ends when its account's row is deleted, which every request checks.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,

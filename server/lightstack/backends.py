@@ -14,7 +14,7 @@ class Backends:
     cache_backend: str
     cache_arguments: Mapping[str, object] = field(repr=False)
     rate_limit_storage_url: str = field(repr=False)
-    rate_limit_storage_options: Mapping[str, float] = field(default_factory=dict)
+    rate_limit_storage_options: Mapping[str, int] = field(default_factory=dict)
     celery_config: Mapping[str, object] = field(repr=False)
     message_queue_url: str | None = field(repr=False)
     key_prefix: str = "lightstack"

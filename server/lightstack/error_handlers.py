@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Mapping
 from http import HTTPStatus
 
+import celery.exceptions
 import redis
 import sqlalchemy.exc
 import structlog
@@ -18,8 +19,8 @@ logger = structlog.get_logger()
 
 RATE_LIMIT_WINDOW_SECONDS = 60
 INFRASTRUCTURE_ERRORS = (
-    redis.ConnectionError,
-    redis.TimeoutError,
+    celery.exceptions.OperationalError,
+    redis.RedisError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
 )
@@ -102,7 +103,7 @@ def _convert_http_exception(exception: HTTPException) -> ApiError:
     # webargs attaches `data["messages"]`, keyed by location (query, json) and then by field.
     messages_by_location = getattr(exception, "data", {}).get("messages")
     if messages_by_location:
-        field_errors = {}
+        field_errors: dict[str, list[str]] = {}
         for location, messages in messages_by_location.items():
             by_field = messages if isinstance(messages, Mapping) else {location: messages}
             field_errors |= {name: list(_flatten(value)) for name, value in by_field.items()}

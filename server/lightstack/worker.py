@@ -2,6 +2,6 @@
 
 from celery import Celery
 
-from lightstack.wsgi import app as flask_app
+from lightstack.wsgi import flask_app
 
 celery: Celery = flask_app.extensions["celery"]

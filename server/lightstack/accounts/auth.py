@@ -17,6 +17,7 @@ from lightstack.extensions import db
 
 LAST_USED_PRECISION = timedelta(days=1)
 _TOKEN_ACCOUNT_ID_KEY = "lightstack.token_account_id"
+_ACCOUNT_KEY = "lightstack.account"
 
 
 def get_token_account_id() -> str | None:
@@ -36,10 +37,23 @@ def get_optional_account() -> AccountSnapshot | None:
 
 def require_account(*, allow_inactive: bool = False) -> AccountSnapshot:
     """Return the account in the `account` parameter, which the bearer token must open."""
-    account = _open_account(get_token_account_id(), request.args.get("account"))
+    if _ACCOUNT_KEY not in request.environ:
+        account_id = request.args.get("account")
+        request.environ[_ACCOUNT_KEY] = _open_account(get_token_account_id(), account_id)
+    account: AccountSnapshot = request.environ[_ACCOUNT_KEY]
     if not allow_inactive:
         ensure_active(account)
     return account
+
+
+def guard_account_parameter() -> None:
+    """Run before every route, so that none reads a body or a cache for an unopened account.
+
+    The account routes check tokens themselves, because they accept a removed account's token.
+    """
+    is_guarded = request.blueprint not in {None, "accounts"} and request.method != "OPTIONS"
+    if is_guarded and "account" in request.args:
+        require_account(allow_inactive=True)
 
 
 def authenticate(token: str, account_id: str) -> AccountSnapshot:

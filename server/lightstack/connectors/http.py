@@ -1,14 +1,14 @@
 """The HTTP client that all connectors share, and the failures common to all services."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from http import HTTPStatus
 from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any
 
 import httpx2
 
-from lightstack.connectors.deadline import get_remaining_seconds
+from lightstack.connectors.deadline import DeadlineStream, check_deadline
 from lightstack.connectors.errors import RateLimitedError, ServiceUnavailableError
 
 # Untrusted JSON from a service. Only parsers read it, inside `translate_parse_errors`.
@@ -40,7 +40,10 @@ def send_request(
     """Send a request from `client.build_request` and return the response, whatever its status."""
     _apply_deadline(request)
     with translate_transport_errors():
-        return client.send(request, stream=stream, follow_redirects=follow_redirects)
+        response = client.send(request, stream=True, follow_redirects=follow_redirects)
+        if not stream:
+            _read_before_deadline(response)
+        return response
 
 
 def raise_for_outage(response: httpx2.Response) -> None:
@@ -84,12 +87,17 @@ def translate_parse_errors() -> Iterator[None]:
         raise ServiceUnavailableError(detail=detail) from error
 
 
+def _read_before_deadline(response: httpx2.Response) -> None:
+    if isinstance(response.stream, httpx2.SyncByteStream):
+        response.stream = DeadlineStream(response.stream)
+    with closing(response):
+        response.read()
+
+
 def _apply_deadline(request: httpx2.Request) -> None:
-    remaining_seconds = get_remaining_seconds()
+    remaining_seconds = check_deadline()
     if remaining_seconds is None:
         return
-    if remaining_seconds <= 0:
-        raise ServiceUnavailableError(detail="The deadline for service calls has passed")
     request.extensions["timeout"] = {
         phase: min(seconds or remaining_seconds, remaining_seconds)
         for phase, seconds in request.extensions["timeout"].items()

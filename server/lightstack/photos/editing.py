@@ -53,7 +53,7 @@ def edit_photo(caller: Caller, photo_id: str, body: dict[str, Any]) -> dict[str,
 
 
 def _build_changes(caller: Caller, body: dict[str, Any]) -> PhotoChanges:
-    values = body | {
+    values: dict[str, Any] = body | {
         name: [caller.parse_id(api_id) for api_id in body.get(name, [])] for name in ID_LIST_FIELDS
     }
     if "tags" in body:
