@@ -80,11 +80,12 @@ class ProductionSettings(Settings):
 
 
 class ServiceSettings(EnvironmentSettings):
-    """`<SERVICE>_CLIENT_ID`, `<SERVICE>_CLIENT_SECRET` and `<SERVICE>_BASE_URL`."""
+    """Each variable has its service as a prefix, as in `FLICKR_CLIENT_ID`."""
 
     client_id: str = ""
     client_secret: str = Field(default="", repr=False)
     base_url: str | None = None
+    config_id: str | None = None
 
 
 def load_service_settings() -> dict[Service, ServiceSettings]:

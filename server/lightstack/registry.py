@@ -39,6 +39,7 @@ def create_connectors(
             client_id=definition.settings.client_id,
             client_secret=definition.settings.client_secret,
             base_url=definition.settings.base_url,
+            config_id=definition.settings.config_id,
             http_client=http_client,
             quota=quota,
         )

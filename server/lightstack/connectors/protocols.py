@@ -36,6 +36,7 @@ class ConnectorContext:
     """The first constructor argument of every connector; the second is its endpoints.
 
     `base_url` is `<SERVICE>_BASE_URL`, for a self-hosted service.
+    `config_id` is `<SERVICE>_CONFIG_ID`, for a service whose sign-in names a configuration.
     """
 
     client_id: str
@@ -43,6 +44,7 @@ class ConnectorContext:
     http_client: httpx2.Client
     quota: CallQuota
     base_url: str | None = None
+    config_id: str | None = None
 
 
 class Connector(Protocol):
