@@ -1,10 +1,10 @@
-import { useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ComponentProps } from 'react';
+import { TextInput } from 'react-native';
 
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { FieldFrame } from './FieldFrame';
 
-type TextFieldProps = TextInputProps & { label: string; error?: string; ref?: Ref<TextInput> };
+type TextFieldProps = ComponentProps<typeof TextInput> & { label: string; error?: string };
 
 export function TextField({ label, error, onFocus, onBlur, ...props }: TextFieldProps) {
   const colors = useThemeColors();
