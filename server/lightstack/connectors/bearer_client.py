@@ -1,6 +1,6 @@
 """Sends one account's requests to a service that takes an OAuth 2 bearer token."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterable, Mapping
 from typing import TypedDict, Unpack
 
 import httpx2
@@ -15,7 +15,7 @@ from lightstack.connectors.transfers import read_error_body
 class RequestOptions(TypedDict, total=False):
     params: Mapping[str, str | int]
     json: JsonObject
-    content: bytes
+    content: bytes | Iterable[bytes]
     data: Mapping[str, str]
     files: Mapping[str, tuple[str, bytes]]
     timeout: httpx2.Timeout

@@ -84,12 +84,11 @@ class FileIndexBrowser:
     ) -> Page[Photo]:
         after = parse_page_token(page.token) if page.token else None
         files = queries.list_files(account.account_id, directory_id, after, page.size + 1)
-        last_file = files[page.size - 1] if len(files) > page.size else None
-        return Page(
-            items=[records.create_photo(self._info, account, file) for file in files[: page.size]],
-            next_page_token=last_file
-            and format_page_token(last_file.modified_at, last_file.remote_id),
-        )
+        photos = [records.create_photo(self._info, account, file) for file in files[: page.size]]
+        if len(files) <= page.size:
+            return Page(photos)
+        last_file = files[page.size - 1]
+        return Page(photos, format_page_token(last_file.modified_at, last_file.remote_id))
 
     def _create_details(self, account: RemoteAccount, file: RemoteFile) -> PhotoDetails:
         album = self.get_album(account, file.directory_id)

@@ -49,7 +49,7 @@ class MediaCache:
 
     def get_or_create(self, key: MediaKey, write_entry: Callable[[Path], object]) -> Path:
         """Concurrent requests for `key` in this process share one call of `write_entry`."""
-        entry_lock = self._entry_locks.get(key)
+        entry_lock = self._entry_locks.get(key.compute_digest())
         with entry_lock:
             return self.find_entry(key) or self._create_entry(key, write_entry)
 
