@@ -9,7 +9,7 @@ import type { FakeFileSystem } from './fileSystem';
 export type FakeFileTransfer = FileTransfer & {
   uploadRequests: FileUploadRequest[];
   downloadRequests: FileDownloadRequest[];
-  /** Replace it to control the outcome. By default the fields are posted with the global `fetch`. */
+  /** Replace it to control the outcome. By default an upload runs until it is aborted. */
   handleUpload(request: FileUploadRequest): Promise<FileUploadResponse>;
   /** Replace it to control the content, or reject to fail. By default every URL is a 1 kB JPEG. */
   handleDownload(request: FileDownloadRequest): Promise<Uint8Array>;
@@ -31,18 +31,11 @@ function rejectOnAbort<T>(start: () => Promise<T>, signal?: AbortSignal): Promis
   });
 }
 
-async function postFields({ url, headers, fields }: FileUploadRequest) {
-  const response = await fetch(
-    new Request(url, { method: 'POST', headers, body: JSON.stringify(fields) }),
-  );
-  return { status: response.status, headers: {}, body: await response.text() };
-}
-
 export function createFakeFileTransfer(fileSystem: FakeFileSystem): FakeFileTransfer {
   const fileTransfer: FakeFileTransfer = {
     uploadRequests: [],
     downloadRequests: [],
-    handleUpload: postFields,
+    handleUpload: () => new Promise(() => undefined),
     handleDownload: async () => createJpegBytes(),
     async uploadFile(request) {
       if (!fileSystem.files.has(request.path))

@@ -85,7 +85,7 @@ export function createFakeUploadServer() {
     async sendLocation(_job, photoId) {
       if (failures.location) return failures.location;
       log.pinnedPhotoIds.push(photoId);
-      return toSuccess([]);
+      return toSuccess(null);
     },
 
     watchTickets(accountId, listener) {

@@ -20,9 +20,7 @@ function getLocationFields(
 ): LocationFields {
   if (choice.mode === 'manual') return { locationMode: 'manual', lat: choice.lat, lon: choice.lon };
   if (choice.mode === 'none') return { ...FILE_LOCATION, locationMode: 'none' };
-  if (!inspection?.location && capture?.location)
-    return { locationMode: 'manual', ...capture.location };
-  return FILE_LOCATION;
+  return { ...FILE_LOCATION, ...(inspection?.location ? null : capture?.location) };
 }
 
 /** Combines the batch's fields with one photo's own, and drops those that the service cannot hold. */

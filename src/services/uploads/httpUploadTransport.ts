@@ -126,18 +126,9 @@ export function createHttpUploadTransport(dependencies: Dependencies): UploadTra
     cancelTicket: (job) =>
       toResult(unwrapResponse(api.DELETE('/uploads/{ticket}', getTicketOptions(job)))),
 
-    sendLocation(job, photoId) {
-      const { accountId, lat, lon } = job;
-      const call = api.PATCH('/photos/{id}', {
-        params: { path: { id: photoId }, query: { account: accountId } },
-        body: { location: lat === null || lon === null ? null : { lat, lon } },
-      });
-      return toResult(
-        unwrapResponse(call).then(({ failures, notices }) => [
-          ...failures.map(({ message }) => message),
-          ...notices,
-        ]),
-      );
+    sendLocation({ accountId }, photoId, pin) {
+      const params = { path: { id: photoId }, query: { account: accountId } };
+      return toResult(unwrapResponse(api.PATCH('/photos/{id}/location', { params, body: pin })));
     },
   };
 }

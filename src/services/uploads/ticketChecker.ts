@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 import type { JobRepository } from './jobRepository';
 import type { JobEvent } from './jobTransitions';
-import { isAwaitingTicket, type UploadJob } from './uploadJob';
+import { getMovedPin, isAwaitingTicket, type UploadJob } from './uploadJob';
 import type { UploadTicket, UploadTransport } from './uploadTransport';
 
 const UNKNOWN_TICKET_MESSAGE = 'The server did not keep this photo.';
@@ -14,12 +14,12 @@ export function createTicketChecker({ clock, transport, repository }: Dependenci
 
   /** Returns null if the pin could not be sent yet; the next check sends it again. */
   async function sendPin(job: UploadJob, ticket: UploadTicket): Promise<UploadTicket | null> {
-    if (ticket.state !== 'done' || job.locationMode !== 'manual' || !ticket.photoId) return ticket;
-    const result = await transport.sendLocation(job, ticket.photoId);
-    if (result.kind !== 'success' && result.kind !== 'refused') return null;
-    const notices =
-      result.kind === 'success' ? result.value : [`Location not set. ${result.message}`];
-    return { ...ticket, notices: [...new Set([...ticket.notices, ...notices])] };
+    const pin = getMovedPin(job);
+    if (ticket.state !== 'done' || !ticket.photoId || !pin) return ticket;
+    const result = await transport.sendLocation(job, ticket.photoId, pin);
+    if (result.kind === 'success') return ticket;
+    if (result.kind !== 'refused') return null;
+    return { ...ticket, notices: [...ticket.notices, `Location not set. ${result.message}`] };
   }
 
   async function fetchEvent(job: UploadJob): Promise<JobEvent | null> {

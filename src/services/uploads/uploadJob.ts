@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Coordinates } from '../../types/coordinates';
 import { privacySchema } from '../storage/apiEnums';
 
 const uploadRequestSchema = z.object({
@@ -80,4 +81,8 @@ export function isAwaitingTicket(job: UploadJob): boolean {
 
 export function isJobSettled(job: UploadJob): boolean {
   return !isJobPending(job) && !job.isCancelPending;
+}
+
+export function getMovedPin({ locationMode, lat, lon }: UploadJob): Coordinates | null {
+  return locationMode === 'manual' && lat !== null && lon !== null ? { lat, lon } : null;
 }

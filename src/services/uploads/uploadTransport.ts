@@ -1,4 +1,5 @@
 import type { components } from '../../types/api.generated';
+import type { Coordinates } from '../../types/coordinates';
 import type { UploadJob } from './uploadJob';
 
 export type UploadTicket = components['schemas']['UploadTicket'];
@@ -21,8 +22,11 @@ export type UploadTransport = {
   /** The value is null if the server does not know the ticket. */
   getTicket(job: UploadJob): Promise<TransportResult<UploadTicket | null>>;
   cancelTicket(job: UploadJob): Promise<TransportResult<UploadTicket>>;
-  /** The value lists notices for the user. */
-  sendLocation(job: UploadJob, photoId: string): Promise<TransportResult<string[]>>;
+  sendLocation(
+    job: UploadJob,
+    photoId: string,
+    pin: Coordinates,
+  ): Promise<TransportResult<unknown>>;
   /** Returns the function that closes the connection. */
   watchTickets(accountId: string, listener: TicketListener): () => void;
 };
