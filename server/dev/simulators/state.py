@@ -95,3 +95,28 @@ class PersistentMap(Generic[Record]):
         with self._lock:
             self._connection.execute("DELETE FROM records WHERE collection = ?", (self._name,))
             self._records.clear()
+
+
+class SeededMap(Generic[Record]):
+    """Stores only the records that differ from `seed`. New records follow the seed's."""
+
+    def __init__(self, seed: dict[str, Record], changes: PersistentMap[Record]) -> None:
+        self._seed = seed
+        self._changes = changes
+        self.reload()
+
+    def __len__(self) -> int:
+        return len(self._records)
+
+    def reload(self) -> None:
+        self._records = self._seed | dict(self._changes.items())
+
+    def get(self, key: str) -> Record | None:
+        return self._records.get(key)
+
+    def values(self) -> list[Record]:
+        return list(self._records.values())
+
+    def put(self, key: str, record: Record) -> None:
+        self._changes.put(key, record)
+        self._records[key] = record

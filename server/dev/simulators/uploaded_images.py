@@ -11,8 +11,11 @@ from typing import Any
 
 from PIL import Image, UnidentifiedImageError
 from PIL.ExifTags import GPS, IFD, Base
+from pillow_heif import register_heif_opener
 
 from dev.simulators.locations import Location
+
+register_heif_opener()
 
 TRANSPOSED_ORIENTATIONS = (5, 6, 7, 8)
 TEXT_TAGS = (Base.Make, Base.Model, Base.LensModel, Base.DateTimeOriginal, Base.OffsetTimeOriginal)

@@ -2,43 +2,15 @@
 
 import time
 from collections.abc import Iterable
-from typing import Generic, TypeVar
 
 from dev.simulators.base import SimulatorContext
 from dev.simulators.flickr.models import Album, Group, Photo
 from dev.simulators.flickr.seed.library import build_seed_library
 from dev.simulators.flickr.seed.users import USERS
-from dev.simulators.state import PersistentMap
-
-Record = TypeVar("Record")
+from dev.simulators.state import SeededMap
 
 FIRST_UPLOAD_PHOTO_ID = 55_000_000_000
 FIRST_CREATED_ALBUM_ID = 72177720900000000
-
-
-class SeededMap(Generic[Record]):
-    """Stores only the records that differ from `seed`. New records follow the seed's."""
-
-    def __init__(self, seed: dict[str, Record], changes: PersistentMap[Record]) -> None:
-        self._seed = seed
-        self._changes = changes
-        self.reload()
-
-    def __len__(self) -> int:
-        return len(self._records)
-
-    def reload(self) -> None:
-        self._records = self._seed | dict(self._changes.items())
-
-    def get(self, key: str) -> Record | None:
-        return self._records.get(key)
-
-    def values(self) -> list[Record]:
-        return list(self._records.values())
-
-    def put(self, key: str, record: Record) -> None:
-        self._changes.put(key, record)
-        self._records[key] = record
 
 
 class Library:

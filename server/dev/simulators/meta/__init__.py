@@ -1,0 +1,1 @@
+"""The Graph API behaviour that the Facebook and Instagram simulators share."""

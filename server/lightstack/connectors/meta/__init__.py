@@ -1,0 +1,1 @@
+"""The Graph API, through which both Facebook and Instagram are read."""
