@@ -1,21 +1,16 @@
 """`Uploader` and `DestinationCreator` for any storage connector."""
 
-import re
 from contextlib import suppress
 from dataclasses import replace
 from pathlib import PurePosixPath
 
+from lightstack.connectors.file_names import sanitise_name
 from lightstack.connectors.identity import RemoteAccount
 from lightstack.connectors.storage import NameConflictError, StorageConnector, StoredFile
 from lightstack.connectors.uploading import UploadFile, UploadReceipt, UploadRequest
 from lightstack.file_index.records import apply_metadata
 from lightstack.file_index.sync_state import store_changes
 from lightstack.images.metadata import read_metadata
-
-# The union of what the six services refuse in a name.
-_FORBIDDEN_CHARACTERS = re.compile(r'[\x00-\x1f\x7f"*:<>?/\\|]')
-# Leaves room, within the usual limit of 255 bytes, for a suffix and the extension.
-MAX_STEM_BYTES = 220
 
 
 class StorageUploader:
@@ -58,9 +53,3 @@ def list_candidate_names(file: UploadFile) -> list[str]:
     path = PurePosixPath(file.name)
     stem = sanitise_name(path.stem)
     return [f"{stem}{suffix}{path.suffix}" for suffix in ("", " (2)", f" ({file.sha256[:8]})")]
-
-
-def sanitise_name(name: str) -> str:
-    allowed_name = _FORBIDDEN_CHARACTERS.sub("_", name)
-    short_name = allowed_name.encode()[:MAX_STEM_BYTES].decode(errors="ignore")
-    return short_name.lstrip(" ~.").rstrip(" .") or "Untitled"

@@ -1,1 +1,1 @@
-"""Renditions and originals of indexed files, which only this server can fetch."""
+"""Renditions and originals that need a service's token."""

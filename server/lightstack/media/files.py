@@ -10,6 +10,7 @@ from lightstack.connectors.media_urls import ORIGINAL, hash_version
 from lightstack.connectors.storage import RemoteFile, StorageConnector
 from lightstack.images.conversion import create_thumbnail
 from lightstack.images.errors import InvalidImageError
+from lightstack.images.formats import detect_format
 from lightstack.media.cache import MediaCache, MediaKey
 from lightstack.runtime import get_settings
 
@@ -44,6 +45,13 @@ def fetch_rendition(
 
     key = MediaKey(account.account_id, file.remote_id, hash_version(file.version), str(max_edge))
     return get_media_cache().get_or_create(key, write_rendition)
+
+
+def detect_mime_type(path: Path) -> str:
+    try:
+        return detect_format(path).mime_type
+    except InvalidImageError:
+        return "application/octet-stream"
 
 
 def _render_thumbnail(original_path: Path, max_edge: int) -> bytes:

@@ -10,11 +10,18 @@ from lightstack.accounts.snapshot import AccountSnapshot
 from lightstack.connectors.errors import NotFoundError
 from lightstack.connectors.ids import parse_id
 from lightstack.connectors.media_urls import ORIGINAL, hash_version
+from lightstack.connectors.renditions import RenditionSource
 from lightstack.connectors.storage import RENDITION_EDGES, get_image_mime_type
 from lightstack.file_index.connectors import get_storage_connector
 from lightstack.file_index.queries import get_file
 from lightstack.media.cache import MediaKey
-from lightstack.media.files import fetch_original, fetch_rendition, get_media_cache
+from lightstack.media.files import (
+    detect_mime_type,
+    fetch_original,
+    fetch_rendition,
+    get_media_cache,
+)
+from lightstack.runtime import get_connector
 from lightstack.schemas import AccountQuerySchema
 
 VARIANTS = (*map(str, RENDITION_EDGES), ORIGINAL)
@@ -34,17 +41,33 @@ class MediaQuerySchema(AccountQuerySchema):
 @blueprint.arguments(MediaQuerySchema, location="query")
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/*")
 def get_media(query: dict[str, str], id: str, variant: str) -> Response:
-    """Get a storage photo's rendition or original. Use the URLs in the photo's record."""
+    """Get an image that needs the service's token. Use the URLs in the photo's record."""
     account = require_account()
     if variant not in VARIANTS:
         raise NotFoundError(detail=f"variant must be one of {', '.join(VARIANTS)}")
     key = MediaKey(account.id, parse_id(account.service, id), query["version"], variant)
     if variant != ORIGINAL and (path := get_media_cache().find_entry(key)):
         return _send_entry(path, RENDITION_MIME_TYPE, IMMUTABLE)
-    return _fetch_and_send(account, key)
+    connector = get_connector(account.service)
+    if isinstance(connector, RenditionSource):
+        return _send_from_source(connector, account, key)
+    return _send_indexed_file(account, key)
 
 
-def _fetch_and_send(account: AccountSnapshot, key: MediaKey) -> Response:
+def _send_from_source(source: RenditionSource, account: AccountSnapshot, key: MediaKey) -> Response:
+    edge = None if key.variant == ORIGINAL else int(key.variant)
+
+    def write_entry(output_path: Path) -> None:
+        call_as_account(
+            account,
+            lambda remote: source.download_rendition(remote, key.remote_id, edge, output_path),
+        )
+
+    path = get_media_cache().get_or_create(key, write_entry)
+    return _send_entry(path, detect_mime_type(path), IMMUTABLE)
+
+
+def _send_indexed_file(account: AccountSnapshot, key: MediaKey) -> Response:
     connector = get_storage_connector(account.service)
     file = get_file(account.id, key.remote_id)
     # A URL from before the file changed gets the current content, which must not be kept under it.
