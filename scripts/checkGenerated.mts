@@ -30,4 +30,5 @@ const expectedTypesPath = path.join(outputDirectory, 'api.generated.ts');
 execFileSync('node_modules/.bin/openapi-typescript', [OPENAPI_PATH, '-o', expectedTypesPath]);
 requireSameContent(TYPES_PATH, expectedTypesPath);
 
-runServerModule('dev.check_migrations');
+// This test migrates an empty database and compares the result with the models.
+runServerModule('pytest', '-q', 'tests/test_migrations.py');

@@ -33,7 +33,7 @@ export function getDatabaseUrl(): string {
 }
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   );
