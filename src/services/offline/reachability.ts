@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Fetch } from '../../device/deviceAdapters';
 import type { ConnectionState, Network } from '../../device/network';
-import { fetchWithTimeout, type Fetch } from '../api/fetchWithTimeout';
+import { fetchWithTimeout } from '../api/fetchWithTimeout';
 
 export const PROBE_TIMEOUT_MS = 6000;
 export const PROBE_INTERVAL_MS = 5000;
@@ -14,9 +15,10 @@ export type ReachabilityState = {
 
 export type Reachability = {
   store: StoreApi<ReachabilityState>;
-  /** Starts monitoring, and resolves without waiting for the server. */
+  /** Reads the device's connection state; it sends no request. */
   load(): Promise<void>;
-  stop(): void;
+  /** Starts monitoring. Returns the function that stops it. */
+  start(): () => void;
   /** Probes the server now and updates `store`. Concurrent calls share one probe. */
   checkServer(): Promise<void>;
   /** The `fetch` for the API client. A failed or slow request triggers a probe. */
@@ -31,11 +33,11 @@ type Dependencies = { apiUrl: string; fetch: Fetch; network: Network };
  */
 export function createReachability({ apiUrl, fetch, network }: Dependencies): Reachability {
   const store = createStore<ReachabilityState>(() => ({ isOffline: false }));
+  let isMonitoring = false;
   let isConnected = true;
   let activeProbe: AbortController | null = null;
   let probeResult = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribeFromNetwork: (() => void) | undefined;
   let successCount = 0;
 
   function publishState(isOffline: boolean): void {
@@ -59,7 +61,7 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
   }
 
   function checkServer(): Promise<void> {
-    if (isConnected && !activeProbe) {
+    if (isMonitoring && isConnected && !activeProbe) {
       clearTimeout(retryTimer);
       activeProbe = new AbortController();
       probeResult = runProbe(activeProbe.signal);
@@ -106,13 +108,18 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
     checkServer,
     fetch: monitoredFetch,
     async load() {
-      handleConnectionChange(await network.getState());
-      unsubscribeFromNetwork = network.subscribe(handleConnectionChange);
+      isConnected = (await network.getState()).isConnected;
+      publishState(!isConnected);
     },
-    stop() {
-      isConnected = false;
-      unsubscribeFromNetwork?.();
-      cancelProbes();
+    start() {
+      const unsubscribe = network.subscribe(handleConnectionChange);
+      isMonitoring = true;
+      void checkServer();
+      return () => {
+        isMonitoring = false;
+        unsubscribe();
+        cancelProbes();
+      };
     },
   };
 }

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
 import type { Album, Photo, PhotoDetails } from '../../types/api';
-import { accountSchema } from '../accounts/schemas';
-
-const privacySchema = z.enum(['public', 'friends', 'family', 'friendsFamily', 'private']);
+import { privacySchema, serviceIdSchema } from '../storage/apiEnums';
 
 const identityShape = {
   id: z.string(),
   accountId: z.string().nullable(),
-  service: accountSchema.shape.service,
+  service: serviceIdSchema,
   remoteId: z.string(),
   ownerId: z.string(),
   ownerName: z.string(),
