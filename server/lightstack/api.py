@@ -8,6 +8,7 @@ from lightstack.accounts import routes as account_routes
 from lightstack.accounts.auth import guard_account_parameter
 from lightstack.connectors.deadline import set_deadline
 from lightstack.error_handlers import install_error_handlers
+from lightstack.media import routes as media_routes
 from lightstack.photos.routes import albums, groups, people, photos
 from lightstack.schemas import ErrorSchema
 
@@ -18,6 +19,7 @@ BLUEPRINTS = [
     albums.blueprint,
     groups.blueprint,
     people.blueprint,
+    media_routes.blueprint,
 ]
 # The app gives up after 30 seconds, and should receive our error before then.
 SERVICE_DEADLINE_SECONDS = 25

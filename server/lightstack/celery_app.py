@@ -10,8 +10,9 @@ from lightstack.backends import Backends
 
 TASK_MODULES = [
     "lightstack.accounts.tasks",
+    "lightstack.file_index.tasks",
 ]
-TASK_QUEUES = ["celery"]
+TASK_QUEUES = ["celery", "file_sync"]
 BEAT_SCHEDULE = {
     "purge-accounts": {
         "task": "lightstack.accounts.tasks.purge_unused_records",

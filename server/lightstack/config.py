@@ -38,6 +38,7 @@ class Settings(DatabaseSettings):
     upload_directory: Path
     media_cache_directory: Path
 
+    media_cache_max_bytes: int = Field(default=5 * 1024**3, ge=1)
     database_pool_size: int = Field(default=10, ge=1)
     trusted_proxy_count: int = Field(default=0, ge=0)
     link_return_urls: tuple[str, ...] = (APP_RETURN_URL,)

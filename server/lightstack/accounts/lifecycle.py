@@ -15,6 +15,7 @@ from lightstack.connectors.identity import RemoteIdentity
 from lightstack.connectors.protocols import GrantRevoker
 from lightstack.database import get_current_time
 from lightstack.extensions import db
+from lightstack.media.files import get_media_cache
 from lightstack.runtime import get_runtime
 
 logger = structlog.get_logger()
@@ -58,6 +59,7 @@ def remove_account(account: AccountSnapshot) -> None:
     has_account = exists().where(LinkedAccount.user_id == User.id)
     db.session.execute(delete(User).where(User.id == account.user_id, ~has_account))
     db.session.commit()
+    get_media_cache().delete_account(account.id)
 
 
 def _lock_or_create_user(user_id: str | None) -> User:

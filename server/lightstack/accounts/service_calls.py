@@ -1,6 +1,7 @@
 """Calls a service on behalf of a linked account."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from typing import TypeVar
 
 from sqlalchemy import update
@@ -8,9 +9,12 @@ from sqlalchemy import update
 from lightstack.accounts.encryption import decrypt_credentials
 from lightstack.accounts.models import LinkedAccount
 from lightstack.accounts.snapshot import AccountSnapshot, load_account
-from lightstack.connectors.errors import TokenInvalidError, TokenRevokedError
+from lightstack.accounts.token_refresh import is_expiring, refresh_account
+from lightstack.connectors.errors import TokenExpiredError, TokenInvalidError, TokenRevokedError
 from lightstack.connectors.identity import RemoteAccount
+from lightstack.connectors.oauth2 import TokenRefresher
 from lightstack.extensions import db
+from lightstack.runtime import get_connector
 
 __all__ = ["call_as_account", "load_account"]
 
@@ -20,8 +24,19 @@ ResultT = TypeVar("ResultT")
 def call_as_account(
     account: AccountSnapshot, operation: Callable[[RemoteAccount], ResultT]
 ) -> ResultT:
-    """Run `operation`, and mark the account when the service says that its token is invalid."""
+    """Run `operation`, and mark the account when the service says that its token is invalid.
+
+    Where tokens can be refreshed, `operation` runs a second time after an expired one.
+    """
+    connector = get_connector(account.service)
     try:
+        remote_account = _create_remote_account(account)
+        if not isinstance(connector, TokenRefresher):
+            return operation(remote_account)
+        if not is_expiring(remote_account.credentials):
+            with suppress(TokenExpiredError):
+                return operation(remote_account)
+        account = refresh_account(account, connector)
         return operation(_create_remote_account(account))
     except TokenInvalidError as error:
         _mark_inactive(account, error)

@@ -16,6 +16,7 @@ class PageRequest:
 
     token: str | None = None
     size: int = 50
+    refresh: bool = False
 
     def parse_number(self) -> int:
         """Read `token` as a one-based page number, for services that page by number."""

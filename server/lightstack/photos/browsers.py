@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 from lightstack.connectors.protocols import Connector
+from lightstack.connectors.storage import StorageConnector
+from lightstack.file_index.browser import FileIndexBrowser
 
 
 @dataclass(frozen=True)
@@ -14,4 +16,7 @@ class BrowserSelection:
 
 
 def select_browser(connector: Connector) -> BrowserSelection:
+    # The kind is checked first because a runtime protocol check is slow, and this runs per request.
+    if connector.info.kind == "storage" and isinstance(connector, StorageConnector):
+        return BrowserSelection(FileIndexBrowser(connector), is_cached=False)
     return BrowserSelection(connector, is_cached=True)

@@ -44,7 +44,7 @@ class ReadQuery:
 
     @property
     def page_request(self) -> PageRequest:
-        return PageRequest(None if self.page == "1" else self.page, self.per_page)
+        return PageRequest(None if self.page == "1" else self.page, self.per_page, self.refresh)
 
 
 class ReadQuerySchema(OptionalAccountQuerySchema):
