@@ -6,9 +6,12 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
+import type { z } from 'zod';
 
+import { useServices } from '../context/ServicesContext';
 import { createTransportError, getErrorMessage } from '../services/api/apiError';
 import { FIRST_PAGE_TOKEN, mergePages, type Page, type PageRequest } from '../services/api/paging';
+import { logCacheError } from '../services/offline/logCacheError';
 import { useToast } from './useToast';
 
 const SYNC_POLL_INTERVAL_MS = 2000;
@@ -35,16 +38,23 @@ type PagedListOptions<Item> = {
   queryKey: QueryKey;
   fetchPage: (request: PageRequest) => Promise<Page<Item>>;
   isEnabled?: boolean;
+  /** With it, the first page is stored, and the next launch shows it while the list loads. */
+  storedItemSchema?: z.ZodType<Item>;
 };
 
 export function usePagedList<Item extends { id: string }>({
   queryKey,
   fetchPage,
   isEnabled = true,
+  storedItemSchema,
 }: PagedListOptions<Item>): PagedList<Item> {
+  const { storedPages } = useServices().offline;
   const fetchValidPage = async (request: PageRequest): Promise<Page<Item>> => {
     const page = await fetchPage(request);
     if (!Array.isArray(page?.items)) throw createTransportError('malformed_response');
+    if (storedItemSchema && request.pageToken === FIRST_PAGE_TOKEN && !page.isSyncing) {
+      storedPages.savePage(queryKey, page).catch(logCacheError);
+    }
     return page;
   };
 
@@ -54,6 +64,11 @@ export function usePagedList<Item extends { id: string }>({
     initialPageParam: FIRST_PAGE_TOKEN,
     getNextPageParam: (page) => page.nextPageToken,
     enabled: isEnabled,
+    initialData: () => {
+      const page = storedItemSchema && storedPages.getPage(queryKey, storedItemSchema);
+      return page && { pages: [page], pageParams: [FIRST_PAGE_TOKEN] };
+    },
+    initialDataUpdatedAt: 0,
     // A refetch requests every loaded page again, so age alone refetches only a single page.
     refetchOnMount: ({ state }) => state.isInvalidated || state.data?.pages.length === 1,
     refetchInterval: ({ state }) =>

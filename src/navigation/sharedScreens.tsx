@@ -6,6 +6,8 @@ import { GroupScreen } from '../screens/browse/GroupScreen';
 import { GroupSearchScreen } from '../screens/browse/GroupSearchScreen';
 import { PersonScreen } from '../screens/browse/PersonScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { OfflineStorageScreen } from '../screens/offline/OfflineStorageScreen';
+import { RecentlyViewedScreen } from '../screens/offline/RecentlyViewedScreen';
 import { TagSearchScreen } from '../screens/search/TagSearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { UploadsScreen } from '../screens/uploads/UploadsScreen';
@@ -24,6 +26,8 @@ export const sharedScreens = (
     <NativeStack.Screen name="Accounts" component={AccountsScreen} />
     <NativeStack.Screen name="AddAccount" component={AddAccountScreen} />
     <NativeStack.Screen name="Uploads" component={UploadsScreen} />
+    <NativeStack.Screen name="OfflineStorage" component={OfflineStorageScreen} />
+    <NativeStack.Screen name="RecentlyViewed" component={RecentlyViewedScreen} />
     <NativeStack.Screen name="About" component={AboutScreen} />
   </>
 );

@@ -29,6 +29,7 @@ export type ScreenParams = {
   AddAccount: undefined;
   Uploads: undefined;
   OfflineStorage: undefined;
+  RecentlyViewed: undefined;
   About: undefined;
 
   Viewer: { source: PhotoSource; photoId: string };

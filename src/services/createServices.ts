@@ -7,6 +7,8 @@ import { createApiClient } from './api/apiClient';
 import { createImageRequestGetter } from './api/imageRequest';
 import { createQueryClient } from './api/queryClient';
 import { queryKeys } from './api/queryKeys';
+import { createOfflineServices } from './offline/createOfflineServices';
+import { createReachability } from './offline/reachability';
 import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
 import { createStackStore } from './stack/stackStore';
 import { createStackThumbnails } from './stack/stackThumbnails';
@@ -23,9 +25,10 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
   const { getSessionToken } = accountStore;
   const getAccounts = () => accountStore.store.getState().accounts;
 
+  const reachability = createReachability({ ...device, apiUrl });
   const api = createApiClient({
     apiUrl,
-    fetch: device.fetch,
+    fetch: reachability.fetch,
     getSessionToken,
     onUnauthorized: (accountId) => void accountStore.markExpired(accountId),
   });
@@ -35,12 +38,20 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
   const stack = createStackStore({ ...device, getAccounts });
   const stackThumbnails = createStackThumbnails({ ...device, stack, getImageRequest, getAccounts });
   const uploadQueue = createUploadService({ ...device, api, apiUrl, accountStore });
+  const offline = createOfflineServices({
+    accountStore,
+    api,
+    device,
+    getImageRequest,
+    queryClient,
+    reachability,
+    stack,
+  });
 
   accountStore.onAccountRemoved(recentSearches.clearSearches);
-  accountStore.onAccountRemoved(async (accountId) => {
-    queryClient.removeQueries({ queryKey: queryKeys.account(accountId) });
-    await device.imageCache.clear();
-  });
+  accountStore.onAccountRemoved((accountId) =>
+    queryClient.removeQueries({ queryKey: queryKeys.account(accountId) }),
+  );
 
   /** Reads what the device has stored. It waits for no request. */
   async function load(): Promise<void> {
@@ -49,13 +60,20 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
       serviceCatalog.load(),
       recentSearches.load(),
       stack.load(),
+      reachability.load(),
+      offline.load(),
     ]);
     await uploadQueue.load();
   }
 
   /** Starts the background work, after `load`. Returns the function that stops it. */
   function start(): () => void {
-    const stopFunctions = [accountService.start(), stackThumbnails.start()];
+    const stopFunctions = [
+      reachability.start(),
+      offline.start(),
+      accountService.start(),
+      stackThumbnails.start(),
+    ];
     return () => stopFunctions.forEach((stop) => stop());
   }
 
@@ -73,6 +91,8 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
     stack,
     stackThumbnails,
     uploadQueue,
+    reachability,
+    offline,
     viewedPhotoChannel: createViewedPhotoChannel(),
   };
 }

@@ -7,6 +7,7 @@ import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
 import { joinSummary } from '../../utils/summaries';
 import { ShareSheet } from '../sharing/ShareSheet';
+import { SaveOfflineChip } from '../offline/SaveOfflineChip';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
@@ -21,6 +22,7 @@ export function AlbumActions({ album }: { album: Album }) {
         {joinSummary([album.count !== null && formatCount(album.count, 'photo'), album.ownerName])}
       </Text>
       <View className="flex-row flex-wrap gap-x-2 pt-1">
+        <SaveOfflineChip album={album} />
         <Chip
           icon={isInStack ? 'layers' : 'layers-outline'}
           label={isInStack ? 'In stack' : 'Add to stack'}

@@ -7,7 +7,7 @@ import { useViewedPhotoListener } from '../../hooks/photos/useViewedPhoto';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGridRowHeight } from '../../hooks/useGridRowHeight';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
-import type { RemotePhotoSource } from '../../services/photos/photoSource';
+import type { RecentPhotoSource, RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Photo } from '../../types/api';
 import { getPhotoRows, getPhotoRowsByMonth, type GridRow } from '../../utils/gridRows';
 import { TILE_GAP } from '../../utils/justifiedRows';
@@ -19,7 +19,7 @@ import { PhotoTile } from './PhotoTile';
 
 type PhotoGridProps = {
   /** Memoise it: a new object re-renders every visible tile. */
-  source: RemotePhotoSource;
+  source: RemotePhotoSource | RecentPhotoSource;
   empty: EmptyStateProps;
   header?: ReactElement;
 };

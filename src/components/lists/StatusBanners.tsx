@@ -1,6 +1,19 @@
-import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { ExpiredAccountBanner } from '../accounts/ExpiredAccountBanner';
+import { Banner } from '../ui/Banner';
 
-/** The notices that belong under a browsing screen's header. */
+const BANNER_MARGINS = 'mx-4 mb-2.5';
+
+/** The notice under a screen's header. Signing in needs a connection, so offline comes first. */
 export function StatusBanners({ accountId }: { accountId: string | null }) {
-  return <View key={accountId} />;
+  return useIsOffline() ? (
+    <Banner
+      tone="neutral"
+      icon="cloud-offline"
+      message="You’re offline. Showing saved photos."
+      className={BANNER_MARGINS}
+    />
+  ) : (
+    <ExpiredAccountBanner accountId={accountId} className={BANNER_MARGINS} />
+  );
 }

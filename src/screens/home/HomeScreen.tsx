@@ -15,12 +15,17 @@ import { useExploreSource } from '../../hooks/photos/useExploreSource';
 import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useStackItems } from '../../hooks/stack/useStackItems';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLayout } from '../../hooks/useLayout';
 import type { Photo } from '../../types/api';
+import { OfflineHomeView } from '../offline/OfflineHomeView';
 import { SplitHomeView } from './SplitHomeView';
 
 export function HomeScreen() {
-  return useLayout() === 'expanded' ? <SplitHomeView /> : <TiledHomeView />;
+  const isOffline = useIsOffline();
+  const isExpanded = useLayout() === 'expanded';
+  if (isOffline) return <OfflineHomeView />;
+  return isExpanded ? <SplitHomeView /> : <TiledHomeView />;
 }
 
 function TiledHomeView() {

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
+import { StatusBanners } from '../../components/lists/StatusBanners';
+import { SaveOfflineChip } from '../../components/offline/SaveOfflineChip';
 import { StackList } from '../../components/stack/StackList';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -39,9 +41,13 @@ export function StackScreen() {
           </>
         )}
       </ScreenHeader>
-      <View className="flex-row items-center gap-1.5 px-4 pb-1">
-        <Icon name="lock-closed" size={13} color="secondary" />
-        <Text variant="secondary">Only on this device</Text>
+      <StatusBanners accountId={null} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
+        <View className="flex-row items-center gap-1.5 py-1">
+          <Icon name="lock-closed" size={13} color="secondary" />
+          <Text variant="secondary">Only on this device</Text>
+        </View>
+        {items.some((item) => item.kind === 'photo') && <SaveOfflineChip album={null} />}
       </View>
       {hasItems ? (
         <>

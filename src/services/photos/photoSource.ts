@@ -22,5 +22,8 @@ export type RemotePhotoSource = { accountId: string | null } & (
   | { kind: 'photo'; photoId: string }
 );
 
+/** The photos that the offline cache holds outside saved albums, of every account. */
+export type RecentPhotoSource = { kind: 'recent'; accountId: null };
+
 /** Names a list of photos. It is serialisable, so it serves as a route parameter and a cache key. */
-export type PhotoSource = RemotePhotoSource | { kind: 'stack' };
+export type PhotoSource = RemotePhotoSource | RecentPhotoSource | { kind: 'stack' };
