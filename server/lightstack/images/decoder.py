@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 from PIL import Image, UnidentifiedImageError
+from PIL.ImageFile import ImageFile
 from pillow_heif import register_heif_opener
 
 from lightstack.images.errors import (
@@ -23,7 +24,7 @@ Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
 
 
 @contextmanager
-def open_image(path: Path) -> Iterator[Image.Image]:
+def open_image(path: Path) -> Iterator[ImageFile]:
     """Open `path` without decoding its pixels. Raises a subclass of InvalidImageError."""
     with path.open("rb") as stream:
         try:

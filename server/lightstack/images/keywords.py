@@ -3,7 +3,8 @@
 import struct
 
 from defusedxml import ElementTree
-from PIL import Image, IptcImagePlugin
+from PIL import IptcImagePlugin
+from PIL.ImageFile import ImageFile
 
 _XMP_KEYWORD_PATH = (
     ".//{http://purl.org/dc/elements/1.1/}subject//{http://www.w3.org/1999/02/22-rdf-syntax-ns#}li"
@@ -11,13 +12,13 @@ _XMP_KEYWORD_PATH = (
 _IPTC_KEYWORDS_DATASET = (2, 25)
 
 
-def read_keywords(image: Image.Image) -> tuple[str, ...]:
+def read_keywords(image: ImageFile) -> tuple[str, ...]:
     """Return the XMP keywords, else the IPTC ones. Unreadable metadata gives none."""
     keywords = _read_xmp_keywords(image) or _read_iptc_keywords(image)
     return tuple(filter(None, (keyword.replace("\x00", "").strip() for keyword in keywords)))
 
 
-def _read_xmp_keywords(image: Image.Image) -> list[str]:
+def _read_xmp_keywords(image: ImageFile) -> list[str]:
     try:
         root = ElementTree.fromstring(image.info.get("xmp", b"").rstrip(b"\x00"))
     except (ElementTree.ParseError, ValueError, LookupError, AttributeError):
@@ -25,7 +26,7 @@ def _read_xmp_keywords(image: Image.Image) -> list[str]:
     return [item.text or "" for item in root.iterfind(_XMP_KEYWORD_PATH)]
 
 
-def _read_iptc_keywords(image: Image.Image) -> list[str]:
+def _read_iptc_keywords(image: ImageFile) -> list[str]:
     try:
         datasets = IptcImagePlugin.getiptcinfo(image) or {}
     except (OSError, ValueError, TypeError, LookupError, SyntaxError, struct.error):

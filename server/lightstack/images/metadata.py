@@ -8,6 +8,7 @@ from pathlib import Path
 
 from PIL import Image, TiffImagePlugin
 from PIL.ExifTags import IFD, Base
+from PIL.ImageFile import ImageFile
 
 from lightstack.images.decoder import open_image
 from lightstack.images.exif_values import (
@@ -60,7 +61,7 @@ def read_metadata(path: Path) -> ImageMetadata:
         return _build_metadata(image, tags, gps_tags)
 
 
-def _build_metadata(image: Image.Image, tags: Tags, gps_tags: Tags) -> ImageMetadata:
+def _build_metadata(image: ImageFile, tags: Tags, gps_tags: Tags) -> ImageMetadata:
     width, height = _get_displayed_size(image, tags)
     lat, lon = parse_coordinates(gps_tags) or (None, None)
     return ImageMetadata(

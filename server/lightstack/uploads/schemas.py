@@ -34,7 +34,7 @@ class JsonArrayField(fields.Field[list[str]]):
             items = json.loads(value) if isinstance(value, str) else None
         except (ValueError, RecursionError) as error:
             raise ValidationError("Not a JSON array.") from error
-        return [str(item) for item in self._list_field.deserialize(items)]
+        return [str(item) for item in self._list_field.deserialize(items) or []]
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -129,7 +129,9 @@ class PCloudSimulator(StorageSimulator):
         return build_result(hosts=[base_url.netloc], path=f"{base_url.path}/content/{key}")
 
     def download_file(self, key: str) -> Response:
-        return send_file(self._download_paths.pop(key, None) or abort(410))
+        if key not in self._download_paths:
+            abort(410)
+        return send_file(self._download_paths.pop(key))
 
     def upload_file(self, region: str) -> Response:
         directory, name = self._require_directory(region), request.args["filename"]
