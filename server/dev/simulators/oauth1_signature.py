@@ -42,7 +42,7 @@ class SignedRequest:
             headers=dict(request.headers),
             exclude_oauth_signature=False,
         )
-        self._parameters = dict(self._pairs)
+        self._parameters: dict[str, str] = dict(self._pairs)
 
     @property
     def is_signed(self) -> bool:
