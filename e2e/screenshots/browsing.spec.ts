@@ -30,7 +30,7 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'search-empty');
   await page.getByRole('button', { name: 'Clear search' }).tap();
   await captureScreen(page, 'search-start');
-  await searchPhotos(page, 'architecture');
+  await searchPhotos(page, 'bridge');
   await expect(getPhotoTiles(page).first()).toBeVisible();
   await captureScreen(page, 'search-results');
   await page.getByRole('button', { name: 'Location', exact: true }).tap();

@@ -12,6 +12,7 @@ import { createReachability } from './offline/reachability';
 import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
 import { createStackStore } from './stack/stackStore';
 import { createStackThumbnails } from './stack/stackThumbnails';
+import { syncStackItems } from './stack/syncStackItems';
 import { createUploadService } from './uploads/createUploadService';
 
 export type Services = ReturnType<typeof createServices>;
@@ -73,6 +74,7 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
       offline.start(),
       accountService.start(),
       stackThumbnails.start(),
+      syncStackItems(queryClient, stack),
     ];
     return () => stopFunctions.forEach((stop) => stop());
   }

@@ -6,8 +6,8 @@ import { useIsInStack } from '../../hooks/stack/useStackItems';
 import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
 import { joinSummary } from '../../utils/summaries';
-import { ShareSheet } from '../sharing/ShareSheet';
 import { SaveOfflineChip } from '../offline/SaveOfflineChip';
+import { ShareSheet } from '../sharing/ShareSheet';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 

@@ -19,6 +19,7 @@ export function ToastHost() {
       style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       <View
+        testID="toast"
         role="status"
         pointerEvents={toast.action ? 'auto' : 'none'}
         className="min-h-11 max-w-md flex-row items-center gap-4 rounded-3xl bg-toast px-5"

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AccountSwitcher } from '../../components/accounts/AccountSwitcher';
 import { ExploreCard } from '../../components/home/ExploreCard';
+import { PopularSection } from '../../components/home/PopularSection';
 import { SourceIcon } from '../../components/home/SourceIcon';
 import { SourcesSection } from '../../components/home/SourcesSection';
 import { StackSection } from '../../components/home/StackSection';
@@ -31,7 +32,9 @@ export function HomeScreen() {
 function TiledHomeView() {
   const navigation = useAppNavigation();
   const activeAccount = useActiveAccount();
-  const explorePhotos = usePhotoList(useExploreSource()).items;
+  const exploreSource = useExploreSource();
+  const { items: explorePhotos, status } = usePhotoList(exploreSource);
+  const cover = explorePhotos.find(isLandscape) ?? explorePhotos[0];
   const isStackEmpty = useStackItems().length === 0;
 
   return (
@@ -41,12 +44,14 @@ function TiledHomeView() {
       </ScreenHeader>
       <StatusBanners accountId={activeAccount?.id ?? null} />
       <ScrollView contentContainerClassName="pb-16">
-        <ExploreCard
-          cover={explorePhotos.find(isLandscape) ?? explorePhotos[0]}
-          onPress={() => navigation.push('Explore')}
-        />
+        <ExploreCard cover={cover} onPress={() => navigation.push('Explore')} />
         <SourcesSection />
         {!isStackEmpty && <StackSection />}
+        <PopularSection
+          source={exploreSource}
+          photos={explorePhotos.filter((photo) => photo !== cover)}
+          isLoading={status === 'pending'}
+        />
         <View className="px-4">
           <SectionHeader title="Discover" />
           <ListRow

@@ -27,3 +27,8 @@ export const queryKeys = {
   person: (accountId: AccountId, personId: string) =>
     [...getAccountKey(accountId), 'person', personId] as const,
 };
+
+/** Whether `queryKey` is that of one photo's details or of one album. */
+export function isItemDetailsKey([, , resource]: readonly unknown[]): boolean {
+  return resource === 'photo' || resource === 'album';
+}

@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildAlbum, buildGroup, buildPerson, buildPhoto } from '../../../dev/fake-server/records';
+import { renderApp } from '../../../dev/test-support/renderApp';
+
+const album = buildAlbum(1, { count: 1 });
+const group = buildGroup(1, { name: 'Landscape Photography' });
+const data = {
+  albums: [album],
+  groups: [group],
+  photosByCollectionId: { [album.id]: [buildPhoto(21)], [group.id]: [buildPhoto(31)] },
+};
+const personRoute = {
+  name: 'Person',
+  params: { accountId: null, personId: buildPerson().id },
+} as const;
+
+async function searchGroups(text: string) {
+  const field = screen.getByLabelText('Search Flickr groups');
+  await fireEvent.changeText(field, text);
+  await fireEvent(field, 'submitEditing');
+}
+
+test('a found group opens its pool', async () => {
+  await renderApp({ route: { name: 'GroupSearch' }, data });
+  await searchGroups('landscape');
+
+  await fireEvent.press(await screen.findByRole('button', { name: /^Landscape Photography/ }));
+
+  expect(await screen.findByRole('button', { name: 'Photo 31' })).toBeOnTheScreen();
+});
+
+test('a group search without matches says so', async () => {
+  await renderApp({ route: { name: 'GroupSearch' }, data });
+
+  await searchGroups('submarines');
+
+  expect(await screen.findByText('No groups found')).toBeOnTheScreen();
+});
+
+test('a person’s page shows their photos under month headings', async () => {
+  await renderApp({ route: personRoute, data });
+
+  expect(await screen.findByRole('heading', { name: 'Night Walks' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'May 2026' })).toBeOnTheScreen();
+});
+
+test('a person’s album opens its photos', async () => {
+  await renderApp({ route: personRoute, data });
+  await screen.findByRole('heading', { name: 'May 2026' });
+  await fireEvent.press(screen.getByRole('tab', { name: 'Albums' }));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Album 1, 1 photo' }));
+
+  expect(await screen.findByRole('button', { name: 'Photo 21' })).toBeOnTheScreen();
+});
+
+test('a deleted album says that it is no longer available', async () => {
+  await renderApp({ route: { name: 'Album', params: { accountId: null, albumId: album.id } } });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
