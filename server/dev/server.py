@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from contextlib import ExitStack
 
 from celery import Celery
+from celery.beat import Scheduler
 from celery.beat import Service as BeatService
 from flask import Flask
 from flask_cors import CORS
@@ -83,7 +84,6 @@ class DevelopmentServer(BaseApplication):
 
 
 def start_worker_threads(celery_app: Celery) -> None:
-    celery_app.conf.beat_scheduler = "celery.beat:Scheduler"
     worker = celery_app.WorkController(
         pool_cls="threads",
         concurrency=TASK_THREAD_COUNT,
@@ -94,4 +94,5 @@ def start_worker_threads(celery_app: Celery) -> None:
         without_mingle=True,
     )
     threading.Thread(target=worker.start, daemon=True).start()
-    threading.Thread(target=BeatService(celery_app).start, daemon=True).start()
+    beat = BeatService(celery_app, scheduler_cls=Scheduler)
+    threading.Thread(target=beat.start, daemon=True).start()

@@ -11,6 +11,7 @@ from lightstack.error_handlers import install_error_handlers
 from lightstack.media import routes as media_routes
 from lightstack.photos.routes import albums, groups, people, photos
 from lightstack.schemas import ErrorSchema
+from lightstack.uploads import routes as upload_routes
 
 BLUEPRINTS = [
     status_routes.blueprint,
@@ -19,6 +20,7 @@ BLUEPRINTS = [
     albums.blueprint,
     groups.blueprint,
     people.blueprint,
+    upload_routes.blueprint,
     media_routes.blueprint,
 ]
 # The app gives up after 30 seconds, and should receive our error before then.

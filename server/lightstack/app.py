@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from flask import Flask
 from jwt import Key
 
+from lightstack.alerts.reporting import install_alerts
 from lightstack.api import install_api
 from lightstack.backends import Backends
 from lightstack.celery_app import create_celery_app
@@ -16,6 +17,7 @@ from lightstack.rate_limits import install_rate_limits
 from lightstack.registry import ConnectorDefinition, create_connectors
 from lightstack.response_cache import ResponseCache
 from lightstack.runtime import Runtime
+from lightstack.uploads.setup import install_uploads
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 DATABASE_TIMEOUT_SECONDS = 5
@@ -39,6 +41,8 @@ def create_app(
     install_request_logging(app)
     install_rate_limits(app, backends)
     install_api(app)
+    install_alerts(app, settings, backends)
+    install_uploads(app, settings, backends)
     return app
 
 

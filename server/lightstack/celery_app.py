@@ -10,6 +10,8 @@ from lightstack.backends import Backends
 
 TASK_MODULES = [
     "lightstack.accounts.tasks",
+    "lightstack.alerts.tasks",
+    "lightstack.uploads.tasks",
     "lightstack.file_index.tasks",
 ]
 TASK_QUEUES = ["celery", "file_sync"]
@@ -17,6 +19,17 @@ BEAT_SCHEDULE = {
     "purge-accounts": {
         "task": "lightstack.accounts.tasks.purge_unused_records",
         "schedule": timedelta(hours=1),
+    },
+    # These two expire, so that they do not accumulate while the workers are busy or down.
+    "enqueue-due-uploads": {
+        "task": "lightstack.uploads.tasks.enqueue_due_uploads",
+        "schedule": timedelta(seconds=2),
+        "options": {"expires": 30},
+    },
+    "remove-orphaned-files": {
+        "task": "lightstack.uploads.tasks.remove_orphaned_files",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 60},
     },
 }
 

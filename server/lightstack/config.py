@@ -52,6 +52,11 @@ class Settings(DatabaseSettings):
     guest_requests_per_minute: int = Field(default=300, ge=1)
     account_requests_per_minute: int = Field(default=1200, ge=1)
 
+    upload_staged_limit_bytes: int = Field(default=5 * 1024**3, ge=1)
+    upload_lease_seconds: float = Field(default=60, gt=0)
+    upload_retry_seconds: float = Field(default=10, ge=0)
+    upload_orphan_seconds: float = Field(default=24 * 3600, ge=0)
+
     operator_email: str | None = None
     mail_server: str = "localhost"
     mail_port: int = Field(default=587, ge=1, le=65535)

@@ -9,7 +9,7 @@ from limits.strategies import MovingWindowRateLimiter
 
 from lightstack.backends import Backends
 from lightstack.config import Settings
-from lightstack.connectors.errors import RateLimitedError
+from lightstack.connectors.errors import QuotaExhaustedError, RateLimitedError
 
 
 class HourlyQuota:
@@ -42,7 +42,8 @@ class HourlyQuota:
         if self._limiter.hit(limit, bucket):
             return
         reset_time = self._limiter.get_window_stats(limit, bucket).reset_time
-        raise RateLimitedError(
+        error_class = QuotaExhaustedError if limit is self._total_limit else RateLimitedError
+        raise error_class(
             detail=f"The hourly quota of {limit.amount} service calls is used up",
             retry_after_seconds=max(1, math.ceil(reset_time - time.time())),
         )

@@ -34,6 +34,10 @@ class RateLimitedError(ConnectorError):
         self.retry_after_seconds = retry_after_seconds
 
 
+class QuotaExhaustedError(RateLimitedError):
+    """The whole server has used up its calls to the service, not just one caller's share."""
+
+
 class TokenInvalidError(ConnectorError):
     """The service itself said that the account's token is no longer valid."""
 

@@ -10,6 +10,7 @@ from marshmallow import Schema
 from lightstack.accounts.auth import get_optional_account
 from lightstack.accounts.service_calls import call_as_account
 from lightstack.accounts.snapshot import AccountSnapshot
+from lightstack.alerts.reporting import alert_operator_on_failure
 from lightstack.connectors.capabilities import Capabilities, Tab
 from lightstack.connectors.errors import UnsupportedOperationError
 from lightstack.connectors.identity import RemoteAccount
@@ -70,7 +71,8 @@ class Caller:
         service = self.connector.info.service
 
         def fetch_body() -> bytes:
-            record = call_as_account(self.account, read) if self.account else read(None)
+            with alert_operator_on_failure(service):
+                record = call_as_account(self.account, read) if self.account else read(None)
             return Presenter(service, self.account).serialise(schema, record)
 
         if not select_browser(self.connector).is_cached:
@@ -82,7 +84,8 @@ class Caller:
     def write(self, operation: Callable[[RemoteAccount], ValueT]) -> ValueT:
         account = require_signed_in(self.account)
         try:
-            return call_as_account(account, operation)
+            with alert_operator_on_failure(account.service):
+                return call_as_account(account, operation)
         finally:
             # A write that failed may still have taken effect.
             invalidate_account(account)

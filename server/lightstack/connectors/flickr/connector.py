@@ -6,6 +6,7 @@ from lightstack.connectors.flickr.collections import FlickrCollections
 from lightstack.connectors.flickr.editing import FlickrEditing
 from lightstack.connectors.flickr.endpoints import REAL_ENDPOINTS, FlickrEndpoints
 from lightstack.connectors.flickr.photos import FlickrPhotos
+from lightstack.connectors.flickr.upload import FlickrUploading
 from lightstack.connectors.http import translate_parse_errors
 from lightstack.connectors.identity import LinkCallback, LinkRequest, RemoteAccount, RemoteIdentity
 from lightstack.connectors.oauth1 import OAuth1Flow
@@ -16,7 +17,7 @@ FREE_NON_PUBLIC_PHOTO_LIMIT = 50
 SIGN_IN_ACCOUNT_ID = "sign-in"
 
 
-class FlickrConnector(FlickrPhotos, FlickrCollections, FlickrEditing):
+class FlickrConnector(FlickrPhotos, FlickrCollections, FlickrEditing, FlickrUploading):
     info = ServiceInfo(
         service="flickr",
         name="Flickr",

@@ -43,6 +43,6 @@ def _parse_camera(camera_name: str, raw_values: Mapping[str, str]) -> Camera:
         lens=raw_values.get("LensModel") or raw_values.get("Lens") or None,
         aperture=format_value("FNumber", "f/{}"),
         shutter=format_value("ExposureTime", "{} s"),
-        iso=format_value("ISO", "ISO {}"),
+        iso=format_value("ISO", "{}"),
         focal_length=format_value("FocalLength", "{} mm"),
     )
