@@ -1,0 +1,82 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildAccount } from '../../../dev/fake-server/records';
+import { renderApp } from '../../../dev/test-support/renderApp';
+import { queryKeys } from '../../services/api/queryKeys';
+
+const FIELD_NOTES = buildAccount();
+const STUDIO = buildAccount({ displayName: 'Studio' });
+const EXPIRED_STUDIO = buildAccount({ displayName: 'Studio', status: 'expired' });
+
+async function pressButton(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('only the expired account offers to sign in again', async () => {
+  await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [FIELD_NOTES, EXPIRED_STUDIO] },
+  });
+
+  expect(screen.getByRole('button', { name: 'Field Notes, Flickr, Signed in' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Studio, Flickr, Expired' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Sign in again' })).toHaveLength(1);
+});
+
+test('signing in again repairs the account', async () => {
+  const { device } = await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [EXPIRED_STUDIO] },
+  });
+  device.signInBrowser.openSignIn.mockResolvedValue('lightstack://link?authorizationCode=Studio');
+
+  await pressButton('Sign in again');
+
+  expect(
+    await screen.findByRole('button', { name: 'Studio, Flickr, Signed in' }),
+  ).toBeOnTheScreen();
+});
+
+test('cancelling the confirmation keeps the account', async () => {
+  const { services } = await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [STUDIO] },
+  });
+
+  await pressButton('Sign out of Studio, Flickr');
+  await pressButton('Cancel');
+
+  expect(services.accountStore.store.getState().accounts).toEqual([STUDIO]);
+});
+
+test('an expired account can be signed out, on the server too', async () => {
+  const { server } = await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [EXPIRED_STUDIO] },
+  });
+
+  await pressButton('Sign out of Studio, Flickr');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
+  await waitFor(() => expect(server.data.accounts).toEqual([]));
+});
+
+test('signing out deletes the account’s cached data', async () => {
+  const { services, device } = await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [STUDIO] },
+  });
+  const clearImageCache = jest.spyOn(device.imageCache, 'clear');
+  const queryKey = queryKeys.account(STUDIO.id);
+  await services.recentSearches.addSearch(STUDIO.id, 'client proof');
+  expect(services.queryClient.getQueriesData({ queryKey })).not.toEqual([]);
+
+  await pressButton('Sign out of Studio, Flickr');
+  await pressButton('Sign out');
+  await screen.findByText('Signed out of Studio');
+
+  expect(services.queryClient.getQueriesData({ queryKey })).toEqual([]);
+  expect(clearImageCache).toHaveBeenCalled();
+  expect([...device.keyValueStore.values.values()].join()).not.toContain('client proof');
+});
