@@ -35,7 +35,7 @@ export function SlideshowRemote({ slideshow, positionLabel, onClose }: Slideshow
         }}
       >
         <View
-          className={`w-full gap-7 self-center px-4 pb-4 ${isLandscape ? 'max-w-5xl flex-row items-center' : 'max-w-form'}`}
+          className={`w-full gap-5 self-center px-4 pb-4 ${isLandscape ? 'max-w-5xl flex-row items-center' : 'max-w-form'}`}
         >
           <View className={`gap-3 ${isLandscape ? 'flex-1' : ''}`}>
             <View className="flex-row items-center justify-center gap-2">
@@ -47,9 +47,9 @@ export function SlideshowRemote({ slideshow, positionLabel, onClose }: Slideshow
             <View className="aspect-video overflow-hidden rounded-2xl border border-toast">
               <SlideStage slideshow={slideshow} />
             </View>
-            {slide && <PhotoCaption photo={slide.photo} className="items-center" />}
           </View>
-          <View className={`gap-7 ${isLandscape ? 'w-80' : ''}`}>
+          <View className={isLandscape ? 'w-80 gap-4' : 'gap-6'}>
+            {slide && <PhotoCaption photo={slide.photo} className="items-center" />}
             <FailureNotice slideshow={slideshow} />
             <PlaybackControls slideshow={slideshow} />
             <NextPhoto photo={nextPhoto} />

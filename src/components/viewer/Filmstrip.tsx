@@ -13,7 +13,11 @@ type FilmstripProps = { photos: Photo[]; index: number; onSelect: (index: number
 /** The photos around the current one, which stays in the centre. */
 export function Filmstrip({ photos, index, onSelect }: FilmstripProps) {
   return (
-    <View role="tablist" className="h-[76px] flex-row items-center justify-center gap-1">
+    <View
+      role="tablist"
+      aria-label="Nearby photos"
+      className="h-[76px] flex-row items-center justify-center gap-1"
+    >
       {OFFSETS.map((offset) => {
         const photo = photos[index + offset];
         if (!photo) return <View key={offset} className="w-11" />;

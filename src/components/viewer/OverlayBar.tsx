@@ -17,11 +17,18 @@ type OverlayBarProps = {
   edge: 'top' | 'bottom';
   /** False when a panel, not the window's edge, is at the bar's right. */
   hasRightInset?: boolean;
+  /** False when the photo ends before the bar. */
+  hasScrim?: boolean;
   children: ReactNode;
 };
 
 /** Controls at one edge of a photo, over a scrim and clear of the safe area. */
-export function OverlayBar({ edge, hasRightInset = true, children }: OverlayBarProps) {
+export function OverlayBar({
+  edge,
+  hasRightInset = true,
+  hasScrim = true,
+  children,
+}: OverlayBarProps) {
   const insets = useSafeAreaInsets();
   const { black } = useThemeColors();
   const isTop = edge === 'top';
@@ -38,11 +45,13 @@ export function OverlayBar({ edge, hasRightInset = true, children }: OverlayBarP
         paddingRight: hasRightInset ? insets.right : 0,
       }}
     >
-      <LinearGradient
-        pointerEvents="none"
-        colors={isTop ? [opaque, clear] : [clear, opaque, opaque]}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasScrim && (
+        <LinearGradient
+          pointerEvents="none"
+          colors={isTop ? [opaque, clear] : [clear, opaque, opaque]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {children}
     </View>
   );
@@ -66,9 +75,13 @@ export function TopBar({ label, closeLabel, onClose, hasRightInset, children }: 
         style={{ height: TOP_BAR_HEIGHT }}
       >
         <IconButton icon="close" label={closeLabel} variant="overlay" onPress={onClose} />
-        <Text variant="label" color="white" maxFontSizeMultiplier={1.5}>
-          {label}
-        </Text>
+        {label && (
+          <View pointerEvents="none" className="rounded-full bg-black/50 px-3 py-1">
+            <Text variant="label" color="white" maxFontSizeMultiplier={1.5}>
+              {label}
+            </Text>
+          </View>
+        )}
         <View className="w-11">{children}</View>
       </View>
     </OverlayBar>

@@ -33,7 +33,7 @@ export function ViewerActions(props: ViewerActionsProps) {
   const isSignedIn = account?.status === 'active';
 
   return (
-    <View className="flex-row pb-1">
+    <View className="flex-row px-1 pb-1">
       <Action
         label={isInStack ? 'In stack' : 'Add to stack'}
         icon={isInStack ? 'layers' : 'layers-outline'}

@@ -45,7 +45,7 @@ export function ViewerControls(props: ViewerControlsProps) {
         />
       </TopBar>
       <FadeView isVisible={layout.canDockInfo || !isInfoOpen}>
-        <OverlayBar edge="bottom" hasRightInset={!isDocked}>
+        <OverlayBar edge="bottom" hasScrim={!layout.hasFilmstrip} hasRightInset={!isDocked}>
           <ViewerNotice source={source} list={list} photo={photo} loads={props.loads} />
           <View pointerEvents="box-none" className={isSingleRow ? 'flex-row items-center' : ''}>
             {layout.hasFilmstrip && (
@@ -54,7 +54,7 @@ export function ViewerControls(props: ViewerControlsProps) {
             {!layout.hasFilmstrip && !isDocked && (
               <PhotoCaption photo={photo} className={`px-4 pb-1 ${isSingleRow ? 'flex-1' : ''}`} />
             )}
-            <View className={isSingleRow ? 'w-96' : 'w-full max-w-form self-center'}>
+            <View className={isSingleRow ? 'w-[420px]' : 'w-full max-w-form self-center'}>
               <ViewerActions
                 source={source}
                 photo={photo}
