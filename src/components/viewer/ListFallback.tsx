@@ -31,7 +31,7 @@ export function ListFallback({ list, source, onClose }: ListFallbackProps) {
       {error ? (
         <QueryErrorState
           error={error}
-          accountId={source.kind === 'stack' ? null : source.accountId}
+          accountId={'accountId' in source ? source.accountId : null}
           onRetry={list.retry}
         />
       ) : (

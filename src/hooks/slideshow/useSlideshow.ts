@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { getOfflineId } from '../../services/offline/cacheEntry';
 import {
   createSlideshowPlayer,
   type PlayerState,
@@ -22,13 +23,17 @@ export type Slideshow = PlayerState<ImageRef> & {
 
 /** Plays `list` for as long as the caller is mounted, loading further pages as it goes. */
 export function useSlideshow(list: PagedList<Photo>, startPhotoId: string | undefined): Slideshow {
-  const { getImageRequest } = useServices();
+  const { getImageRequest, offline } = useServices();
+
+  function loadImage(photo: Photo): Promise<ImageRef> {
+    const savedUri = offline.photoCache.findImageUri(getOfflineId(photo));
+    return Image.loadAsync(
+      savedUri ? { uri: savedUri } : getImageRequest(photo.largeUrl, photo.accountId),
+    );
+  }
+
   const [player] = useState(() =>
-    createSlideshowPlayer({
-      startPhotoId,
-      loadImage: (photo) => Image.loadAsync(getImageRequest(photo.largeUrl, photo.accountId)),
-      random: Math.random,
-    }),
+    createSlideshowPlayer({ startPhotoId, loadImage, random: Math.random }),
   );
   const state = useStore(player.store);
   const { items, hasNextPage, nextPageError, loadNextPage } = list;

@@ -119,6 +119,14 @@ test('waits for the next page, then continues with it', async () => {
   expect(getTitle()).toBe('Photo 2');
 });
 
+test('keeps its position when the list is briefly empty', async () => {
+  const { player, getTitle } = await startPlayer(undefined, { startPhotoId: 'flickr:photo-3' });
+  player.setPhotos([], true);
+  player.setPhotos(buildPhotos(4), true);
+  await jest.advanceTimersByTimeAsync(DEFAULT_INTERVAL_MS);
+  expect(getTitle()).toBe('Photo 4');
+});
+
 test('turning shuffle on keeps the current photo and reorders the rest', async () => {
   const { player, getTitle } = await startPlayer();
   player.setShuffled(true);

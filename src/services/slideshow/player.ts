@@ -105,6 +105,8 @@ export function createSlideshowPlayer<Image>(dependencies: PlayerDependencies<Im
   }
 
   function setPhotos(photos: Photo[], isComplete: boolean): void {
+    // A list is briefly empty while it switches to saved photos, which must not lose the position.
+    if (photos.length === 0) return;
     photosById = new Map(photos.map((photo) => [photo.id, photo]));
     const { sequence, status, isShuffled } = store.getState();
     const playlist: Playlist = { ids: [...photosById.keys()], isComplete, isShuffled };
