@@ -1,19 +1,15 @@
 import { View } from 'react-native';
 
-import { useServiceInfo } from '../../hooks/accounts/useServiceInfo';
 import { useGetStackItemAccess } from '../../hooks/stack/useStackItems';
+import { useStackItemSource } from '../../hooks/stack/useStackItemSource';
 import type { StackItem } from '../../services/stack/stackItem';
-import { formatCount } from '../../utils/formatNumber';
-import { joinSummary } from '../../utils/summaries';
 import { getDisplayTitle } from '../../utils/titles';
 import { Thumbnail } from '../photos/Thumbnail';
 import { Text } from '../ui/Text';
 
 export function StackItemSummary({ item }: { item: StackItem }) {
   const { accountId, thumbUrl, needsSignIn } = useGetStackItemAccess()(item);
-  const serviceName = useServiceInfo(item.service)?.name;
-  const countText =
-    item.kind === 'album' && item.count !== null && formatCount(item.count, 'photo');
+  const sourceText = useStackItemSource(item);
   return (
     <>
       <Thumbnail
@@ -26,10 +22,7 @@ export function StackItemSummary({ item }: { item: StackItem }) {
           {getDisplayTitle(item)}
         </Text>
         <Text variant="secondary" color={needsSignIn ? 'danger' : 'secondary'} numberOfLines={1}>
-          {joinSummary([
-            needsSignIn ? 'Sign in to open' : countText || item.ownerName,
-            serviceName,
-          ])}
+          {sourceText}
         </Text>
       </View>
     </>

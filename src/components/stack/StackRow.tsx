@@ -3,6 +3,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { useOpenStackItem } from '../../hooks/stack/useOpenStackItem';
 import { useStackActions } from '../../hooks/stack/useStackActions';
+import { useStackItemSource } from '../../hooks/stack/useStackItemSource';
 import type { StackItem } from '../../services/stack/stackItem';
 import { getDisplayTitle } from '../../utils/titles';
 import { IconButton } from '../ui/IconButton';
@@ -18,6 +19,7 @@ type StackRowProps = {
 
 export function StackRow({ item, index, count, dragHandle }: StackRowProps) {
   const openItem = useOpenStackItem();
+  const sourceText = useStackItemSource(item);
   const { moveInStack, removeFromStack } = useStackActions();
   const moves = [
     { name: 'moveUp', label: 'Move up', targetIndex: index - 1 },
@@ -37,6 +39,7 @@ export function StackRow({ item, index, count, dragHandle }: StackRowProps) {
       <Pressable
         testID="stack-item"
         role="button"
+        aria-label={`${getDisplayTitle(item)}, ${sourceText}`}
         accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={(event) => performMove(event.nativeEvent.actionName)}
         onPress={() => openItem(item)}
