@@ -49,6 +49,7 @@ export async function createQueueHarness() {
     const queue = createUploadQueue({ ...dependencies, transport: server.transport, createId });
     await accountStore.load();
     await queue.load();
+    queue.start();
     await flushPromises();
     return { clock, network, accountStore, queue };
   }

@@ -7,10 +7,12 @@ import { queryKeys } from '../../services/api/queryKeys';
 import { systemClock } from '../../services/uploads/clock';
 import { watchFinishedUploads } from '../../services/uploads/watchFinishedUploads';
 
-/** Tells the queue whether the app is in the foreground, and refreshes lists after uploads. */
+/** Runs the queue, tells it whether the app is in the foreground, and refreshes lists after uploads. */
 export function useUploadQueueEffects(): void {
   const { uploadQueue } = useServices();
   const queryClient = useQueryClient();
+
+  useEffect(() => uploadQueue.start(), [uploadQueue]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>

@@ -49,8 +49,9 @@ export function describeIssue(issue: DraftIssue, photos: DraftPhoto[], names: Ta
   if (issue === 'too_large') {
     return `${formatCount(count, 'file is', 'files are')} over the ${formatBytes(MAX_UPLOAD_BYTE_COUNT)} limit.`;
   }
-  const formats = new Set(photos.map((photo) => getFormatName(photo) ?? 'unknown format'));
-  return `${names.serviceName} doesn’t take ${formatCount(count, 'file')} here (${[...formats].join(', ')}).`;
+  const formats = new Set(photos.map((photo) => getFormatName(photo) ?? 'unknown'));
+  const subject = formatCount(count, 'file is', 'files are');
+  return `${subject} in a format that ${names.serviceName} doesn’t take (${[...formats].join(', ')}).`;
 }
 
 /** Explains what the location choice does to these files, or returns null if it is self-evident. */

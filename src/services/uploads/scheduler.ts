@@ -1,5 +1,6 @@
 import type { CancelTimer, Clock } from './clock';
 import type { JobRepository } from './jobRepository';
+import type { QueueTask } from './queueTask';
 import { getBlockReason } from './queueState';
 import type { TransferRunner } from './transferRunner';
 
@@ -8,10 +9,10 @@ export const MAX_CONCURRENT_TRANSFERS = 2;
 type Dependencies = { clock: Clock; repository: JobRepository; runner: TransferRunner };
 
 /**
- * Returns the function that makes the running transfers match the queue's state. It is idempotent,
+ * Makes the running transfers match the queue's state. `update` is idempotent,
  * so it runs after every state change and no caller has to know what its change implies.
  */
-export function createScheduler({ clock, repository, runner }: Dependencies): () => void {
+export function createScheduler({ clock, repository, runner }: Dependencies): QueueTask {
   const { store } = repository;
   let cancelWakeTimer: CancelTimer | undefined;
 
@@ -68,5 +69,10 @@ export function createScheduler({ clock, repository, runner }: Dependencies): ()
     restartWakeTimer();
   }
 
-  return scheduleTransfers;
+  function stopTransfers(): void {
+    cancelWakeTimer?.();
+    runner.listRunningJobIds().forEach((jobId) => runner.endTransfer(jobId, { type: 'suspended' }));
+  }
+
+  return { update: scheduleTransfers, stop: stopTransfers };
 }

@@ -1,5 +1,6 @@
 import type { CancelTimer, Clock } from './clock';
 import type { JobRepository } from './jobRepository';
+import type { QueueTask } from './queueTask';
 import { createTicketChecker } from './ticketChecker';
 import { isAwaitingTicket, type UploadJob } from './uploadJob';
 import type { UploadTransport } from './uploadTransport';
@@ -11,10 +12,10 @@ const MAX_CHECKS_PER_POLL = 25;
 type Dependencies = { clock: Clock; transport: UploadTransport; repository: JobRepository };
 
 /**
- * Returns the function that makes the sockets and the poll timer match the queue's state: both exist
+ * Makes the sockets and the poll timer match the queue's state: both exist
  * only while a job awaits its ticket and the device is connected.
  */
-export function createTicketMonitor(dependencies: Dependencies): () => void {
+export function createTicketMonitor(dependencies: Dependencies): QueueTask {
   const { clock, transport, repository } = dependencies;
   const checkTicket = createTicketChecker(dependencies);
   const socketClosersByAccountId = new Map<string, () => void>();
@@ -68,8 +69,7 @@ export function createTicketMonitor(dependencies: Dependencies): () => void {
     }, TICKET_POLL_INTERVAL_MS);
   }
 
-  return function monitorTickets(): void {
-    const jobs = listAwaitingJobs();
+  function monitorJobs(jobs: UploadJob[]): void {
     checkChangedJobs(jobs);
     updateSockets(new Set(jobs.map(({ accountId }) => accountId)));
     if (jobs.length > 0) {
@@ -78,5 +78,7 @@ export function createTicketMonitor(dependencies: Dependencies): () => void {
       cancelPollTimer?.();
       cancelPollTimer = null;
     }
-  };
+  }
+
+  return { update: () => monitorJobs(listAwaitingJobs()), stop: () => monitorJobs([]) };
 }

@@ -6,9 +6,10 @@ import type { ConnectionState, Network } from '../../device/network';
 import type { AccountState, AccountStore } from '../accounts/accountStore';
 import { createRecordStore } from '../storage/recordStore';
 import type { Clock } from './clock';
-import { createJobRepository, type JobRepository } from './jobRepository';
+import { createJobRepository } from './jobRepository';
 import type { JobEvent } from './jobTransitions';
 import { createProgressTracker } from './progressTracker';
+import { runQueueTasks } from './queueTask';
 import { createScheduler } from './scheduler';
 import { stageUploads, type StagingItem, type StagingOptions } from './stageUploads';
 import { createTicketMonitor } from './ticketMonitor';
@@ -39,7 +40,7 @@ export type UploadQueueDependencies = {
 
 export type UploadQueue = ReturnType<typeof createUploadQueue>;
 
-/** Assembles the queue. Call `load` once, after the account store has loaded. */
+/** Assembles the queue. Call `load` once, after the account store has loaded, then `start`. */
 export function createUploadQueue(dependencies: UploadQueueDependencies) {
   const { clock, keyValueStore, network, accountStore } = dependencies;
   const history = createUploadHistory(keyValueStore);
@@ -100,11 +101,11 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     accountStore.store.subscribe(setAccounts);
     accountStore.onAccountRemoved(removeAccountData);
     retryTransientFailures();
-    runAfterChanges(repository, [
-      createScheduler({ ...context, runner }),
-      createTicketMonitor(context),
-    ]);
   }
+
+  /** Starts transfers and ticket checks. Returns the function that stops them. */
+  const start = () =>
+    runQueueTasks(store, [createScheduler({ ...context, runner }), createTicketMonitor(context)]);
 
   function setForeground(isForeground: boolean): void {
     if (isForeground === store.getState().isForeground) return;
@@ -138,6 +139,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     progressStore: progress.store,
     historyStore: history.store,
     load,
+    start,
     enqueue,
     createBatchId: dependencies.createId,
     setForeground,
@@ -148,19 +150,4 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     cancelAll: () => dispatchToJobs(isJobPending, { type: 'cancelled' }),
     clearSettledJobs: () => repository.removeJobs(isJobSettled),
   };
-}
-
-/** Runs `tasks` now and after each burst of state changes, never from inside a change. */
-function runAfterChanges({ store }: JobRepository, tasks: (() => void)[]): void {
-  let isScheduled = false;
-  const runTasks = () => {
-    isScheduled = false;
-    tasks.forEach((runTask) => runTask());
-  };
-  store.subscribe(() => {
-    if (isScheduled) return;
-    isScheduled = true;
-    void Promise.resolve().then(runTasks);
-  });
-  runTasks();
 }
