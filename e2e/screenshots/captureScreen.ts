@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../support/settings';
 
@@ -11,8 +11,9 @@ const VIEWPORTS = {
 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-/** Covers the layout pass after a resize, sheet animations and the images' fade. */
-const SETTLE_DELAY_MS = 500;
+/** Covers sheet animations and the images' fade. */
+const SETTLE_DELAY_MS = 400;
+const RESIZE_DELAY_MS = 300;
 const IMAGE_TIMEOUT_MS = 3000;
 
 const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
@@ -26,6 +27,13 @@ const variants = Object.entries(VIEWPORTS)
     })),
   )
   .filter(({ name }) => variantPattern.test(name));
+
+async function applyVariant(page: Page, viewport: ViewportSize, colorScheme: 'light' | 'dark') {
+  await page.setViewportSize(viewport);
+  // react-native-web misses a change of colour scheme that arrives while a resize renders.
+  await page.waitForTimeout(RESIZE_DELAY_MS);
+  await page.emulateMedia({ colorScheme });
+}
 
 /** Waits for images up to a timeout, because a loading or offline state may never load them. */
 async function waitUntilSettled(page: Page): Promise<void> {
@@ -46,13 +54,11 @@ async function waitUntilSettled(page: Page): Promise<void> {
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   const initialViewport = page.viewportSize();
   for (const { name, viewport, colorScheme } of variants) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
+    await applyVariant(page, viewport, colorScheme);
     await waitUntilSettled(page);
     await page.screenshot({
       path: path.join(REPOSITORY_DIRECTORY, 'screenshots', name, `${screenName}.png`),
     });
   }
-  await page.emulateMedia({ colorScheme: 'light' });
-  if (initialViewport) await page.setViewportSize(initialViewport);
+  if (initialViewport) await applyVariant(page, initialViewport, 'light');
 }
