@@ -3,13 +3,14 @@
 import json
 import sys
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 
 from lightstack.api import install_api
 
 
-def build_openapi_document() -> dict[str, object]:
+def build_openapi_document() -> dict[str, Any]:
     return dict(install_api(Flask(__name__)).spec.to_dict())
 
 

@@ -4,6 +4,7 @@ A module overrides `settings_overrides` or `backends` to configure the app diffe
 """
 
 import os
+import socket
 import uuid
 from collections.abc import Callable, Iterator
 from pathlib import Path
@@ -83,6 +84,14 @@ def external_fixtures_directory() -> Path:
     if not (directory := os.environ.get("EXTERNAL_FIXTURES_DIRECTORY")):
         pytest.skip("EXTERNAL_FIXTURES_DIRECTORY is not set")
     return Path(directory)
+
+
+@pytest.fixture
+def closed_port() -> Iterator[int]:
+    """Bound without listening, so that connections are refused."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
 
 
 @pytest.fixture

@@ -1,7 +1,3 @@
-import socket
-from collections.abc import Iterator
-
-import pytest
 from flask import Flask
 from flask.testing import FlaskClient
 
@@ -10,14 +6,6 @@ from lightstack.app import create_app
 from lightstack.backends import create_redis_backends
 from lightstack.config import Settings
 from tests.support.api_client import read_json
-
-
-@pytest.fixture
-def closed_port() -> Iterator[int]:
-    """Bound without listening, so that connections are refused."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
 
 
 def test_unknown_route_has_the_error_shape(client: FlaskClient) -> None:

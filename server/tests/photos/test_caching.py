@@ -1,3 +1,5 @@
+import threading
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
@@ -7,6 +9,7 @@ from sqlalchemy import QueuePool
 
 from dev.simulators.control import Fault, Settings
 from dev.simulators.control_client import ControlClient
+from lightstack.connectors.flickr.connector import FlickrConnector
 from lightstack.extensions import db
 from lightstack.runtime import get_connector
 from tests.support import flickr_library as library
@@ -14,6 +17,14 @@ from tests.support.api_client import AccountClient, LinkAccount
 from tests.support.flickr_library import EXPLORE_METHOD, EXPLORE_PATH
 
 GUEST_COUNT = 20
+DETAIL_CALL_COUNT = 4
+
+
+def add_service_request_hook(app: Flask, hook: Callable[[], object]) -> None:
+    with app.app_context():
+        connector = get_connector("flickr")
+    assert isinstance(connector, FlickrConnector)
+    connector.client.context.http_client.event_hooks["request"].append(lambda _request: hook())
 
 
 def open_explore_concurrently(client: FlaskClient) -> list[int]:
@@ -75,10 +86,17 @@ def test_no_database_connection_is_held_during_a_service_call(
 ) -> None:
     connection_counts = []
     with app.app_context():
-        pool: QueuePool = db.engine.pool
-        http_client = get_connector("flickr").client.context.http_client
-    http_client.event_hooks["request"].append(lambda _: connection_counts.append(pool.checkedout()))
+        pool = db.engine.pool
+    assert isinstance(pool, QueuePool)
+    add_service_request_hook(app, lambda: connection_counts.append(pool.checkedout()))
 
     owner.get("/photos")
 
     assert connection_counts == [0]
+
+
+def test_detail_calls_run_concurrently(app: Flask, client: FlaskClient) -> None:
+    barrier = threading.Barrier(DETAIL_CALL_COUNT, timeout=10)
+    add_service_request_hook(app, barrier.wait)
+
+    assert client.get(f"/photos/{library.OWN_PHOTO}").status_code == 200
