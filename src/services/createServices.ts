@@ -9,6 +9,7 @@ import { createQueryClient } from './api/queryClient';
 import { queryKeys } from './api/queryKeys';
 import { createOfflineServices } from './offline/createOfflineServices';
 import { createReachability } from './offline/reachability';
+import { createServerConnection } from './offline/serverConnection';
 import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
 import { createStackStore } from './stack/stackStore';
 import { createStackThumbnails } from './stack/stackThumbnails';
@@ -38,7 +39,13 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
 
   const stack = createStackStore({ ...device, getAccounts });
   const stackThumbnails = createStackThumbnails({ ...device, stack, getImageRequest, getAccounts });
-  const uploadQueue = createUploadService({ ...device, api, apiUrl, accountStore });
+  const uploadQueue = createUploadService({
+    ...device,
+    network: createServerConnection(device.network, reachability),
+    api,
+    apiUrl,
+    accountStore,
+  });
   const offline = createOfflineServices({
     accountStore,
     api,

@@ -1,8 +1,10 @@
 import type { LocationAdapter } from '../../../src/device/location';
 
+const MAX_POSITION_AGE_MS = 60_000;
+
 function getBrowserPosition(): Promise<GeolocationPosition> {
   return new Promise((resolve, reject) =>
-    navigator.geolocation.getCurrentPosition(resolve, reject),
+    navigator.geolocation.getCurrentPosition(resolve, reject, { maximumAge: MAX_POSITION_AGE_MS }),
   );
 }
 
