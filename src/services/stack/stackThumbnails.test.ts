@@ -1,13 +1,28 @@
-import { createJpegBytes } from '../../../dev/fake-device/fileTransfer';
-import { WIFI } from '../../../dev/fake-device/network';
+import { createFakeFileSystem } from '../../../dev/fake-device/fileSystem';
+import { createFakeFileTransfer, createJpegBytes } from '../../../dev/fake-device/fileTransfer';
+import { createFakeKeyValueStore } from '../../../dev/fake-device/keyValueStore';
+import { createFakeNetwork, WIFI } from '../../../dev/fake-device/network';
 import { buildPhoto } from '../../../dev/fake-server/records';
-import { createTestEnvironment, loadServices } from '../../../dev/test-support/testServices';
+import { createStackStore } from './stackStore';
+import { createStackThumbnails } from './stackThumbnails';
 
 const photo = buildPhoto(1);
 
 async function createStackWithPhoto() {
-  const { device } = await createTestEnvironment();
-  const { stack, stackThumbnails } = await loadServices(device);
+  const fileSystem = createFakeFileSystem();
+  const device = {
+    fileSystem,
+    fileTransfer: createFakeFileTransfer(fileSystem),
+    network: createFakeNetwork(),
+  };
+  const getAccounts = () => [];
+  const stack = createStackStore({ keyValueStore: createFakeKeyValueStore(), getAccounts });
+  const stackThumbnails = createStackThumbnails({
+    ...device,
+    stack,
+    getAccounts,
+    getImageRequest: (uri) => ({ uri }),
+  });
   await stack.addItem(photo);
   const getThumbnailPath = () => stack.store.getState().items[0]?.thumbnailPath;
   return { device, stack, stackThumbnails, getThumbnailPath };

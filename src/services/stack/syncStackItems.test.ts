@@ -1,10 +1,17 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { createFakeKeyValueStore } from '../../../dev/fake-device/keyValueStore';
 import { buildPhoto } from '../../../dev/fake-server/records';
-import { createTestEnvironment, loadServices } from '../../../dev/test-support/testServices';
 import { queryKeys } from '../api/queryKeys';
+import { createStackStore } from './stackStore';
 import { syncStackItems } from './syncStackItems';
 
 test('a marked photo takes the title and privacy of its newly loaded details', async () => {
-  const { queryClient, stack } = await loadServices((await createTestEnvironment()).device);
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const stack = createStackStore({
+    keyValueStore: createFakeKeyValueStore(),
+    getAccounts: () => [],
+  });
   const changes = { title: 'Renamed', privacy: 'private' } as const;
   await stack.addItem(buildPhoto(1));
   syncStackItems(queryClient, stack);
