@@ -45,14 +45,14 @@ def read_uploaded_image(path: Path) -> UploadedImage | None:
         # Pillow already reports a TIFF's size as displayed.
         is_transposed = tags.get(Base.Orientation) in TRANSPOSED_ORIENTATIONS
         width, height = image.size[::-1] if is_transposed and image.format != "TIFF" else image.size
-        text_tags = _format_tags(tags)
         return UploadedImage(
             format="DNG" if Base.DNGVersion in tags else str(image.format),
             width=width,
             height=height,
-            taken_at=_parse_date(text_tags.get("DateTimeOriginal", "")),
+            taken_at=_parse_date(tags.get(Base.DateTimeOriginal))
+            or _parse_date(tags.get(Base.DateTimeDigitized)),
             location=_read_location(exif.get_ifd(IFD.GPSInfo)),
-            exif=text_tags,
+            exif=_format_tags(tags),
         )
 
 
@@ -77,9 +77,9 @@ def _read_number(value: Any) -> float | None:
     return number if math.isfinite(number) else None
 
 
-def _parse_date(text: str) -> datetime | None:
+def _parse_date(value: object) -> datetime | None:
     try:
-        return datetime.fromisoformat(text.replace(":", "-", 2))
+        return datetime.fromisoformat(str(value).strip("\0 ").replace(":", "-", 2))
     except ValueError:
         return None
 

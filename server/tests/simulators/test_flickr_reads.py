@@ -102,6 +102,17 @@ def test_search_repeats_after_4_000_results(field_notes: FlickrAPI) -> None:
     assert list_ids(ninth) == list_ids(first)
 
 
+@pytest.mark.parametrize("max_upload_date", ["1420070400", "2015-01-01 00:00:00"])
+def test_upload_date_limit_takes_unix_time_or_a_datetime(
+    field_notes: FlickrAPI, max_upload_date: str
+) -> None:
+    response = field_notes.people.getPhotos(
+        user_id="me", max_upload_date=max_upload_date, extras="date_taken"
+    )
+
+    assert response["photos"]["photo"][0]["datetaken"].startswith("2014-12-31")
+
+
 def test_short_pages_can_be_switched_on(field_notes: FlickrAPI, flickr: ControlClient) -> None:
     flickr.update_settings(Settings(has_short_pages=True))
 

@@ -36,16 +36,19 @@ class Call:
 
     def get_number(self, name: str) -> float | None:
         try:
-            return float(self.get_text(name))
+            number = float(self.get_text(name))
         except ValueError:
             return None
+        return number if math.isfinite(number) else None
 
     def get_timestamp(self, name: str) -> float | None:
         """Read a Unix time or a MySQL datetime."""
-        text = self.get_text(name)
-        if "-" in text[1:]:
-            return datetime.fromisoformat(text).replace(tzinfo=UTC).timestamp()
-        return self.get_number(name)
+        if (unix_time := self.get_number(name)) is not None:
+            return unix_time
+        try:
+            return datetime.fromisoformat(self.get_text(name)).replace(tzinfo=UTC).timestamp()
+        except ValueError:
+            return None
 
     def get_privacy(self, default: str) -> Privacy:
         return get_privacy(

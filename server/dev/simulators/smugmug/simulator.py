@@ -93,7 +93,8 @@ class SmugMugSimulator(Simulator):
         if image is None or image.login_id != login.id:
             raise SmugMugError(404, "Not Found")
         if image.upload_id is None:
-            source_path = self.context.sample_photos[image.sample_index].path
+            samples = self.context.sample_photos
+            source_path = samples[image.sample_index % len(samples)].path
         else:
             source_path = self.context.uploads.get_path(image.upload_id)
         if size_code == ORIGINAL_SIZE_CODE:
