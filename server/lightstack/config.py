@@ -19,19 +19,8 @@ class EnvironmentSettings(BaseSettings):
     )
 
 
-class DatabaseSettings(EnvironmentSettings):
+class Settings(EnvironmentSettings):
     database_url: str = Field(repr=False)
-
-    @field_validator("database_url")
-    @classmethod
-    def select_psycopg_driver(cls, url: str) -> str:
-        scheme, _, address = url.partition("://")
-        if scheme not in {"postgresql", "postgresql+psycopg"}:
-            raise ValueError("DATABASE_URL must start with postgresql://")
-        return f"postgresql+psycopg://{address}"
-
-
-class Settings(DatabaseSettings):
     public_url: AnyHttpUrl
     session_secret_key: SecretStr = Field(min_length=32)
     token_encryption_keys: Annotated[list[SecretStr], NoDecode] = Field(min_length=1)
@@ -64,6 +53,14 @@ class Settings(DatabaseSettings):
     mail_password: SecretStr | None = None
     mail_use_tls: bool = True
     mail_sender: str | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def select_psycopg_driver(cls, url: str) -> str:
+        scheme, _, address = url.partition("://")
+        if scheme not in {"postgresql", "postgresql+psycopg"}:
+            raise ValueError("DATABASE_URL must start with postgresql://")
+        return f"postgresql+psycopg://{address}"
 
     @field_validator("token_encryption_keys", mode="before")
     @classmethod
