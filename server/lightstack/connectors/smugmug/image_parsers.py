@@ -164,6 +164,6 @@ def _parse_camera(values: dict[str, str]) -> Camera:
         lens=values.get("Lens"),
         aperture=format_value("Aperture", "f/{}"),
         shutter=format_value("Exposure", "{} s"),
-        iso=format_value("ISO", "ISO {}"),
+        iso=values.get("ISO"),
         focal_length=format_value("FocalLength", "{}"),
     )

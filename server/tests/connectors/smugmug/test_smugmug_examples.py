@@ -59,7 +59,7 @@ def test_details_hold_camera_location_and_album(load: Load) -> None:
         lens="iPhone X back dual camera 4mm f/1.8",
         aperture="f/1.8",
         shutter="1/3040 s",
-        iso="ISO 20",
+        iso="20",
         focal_length="4 mm",
     )
 
