@@ -38,7 +38,7 @@ def test_two_logins_have_separate_photos(
     other_ids = {photo["id"] for photo in open_library(service, SECONDARY_LOGIN_ID).list_photos()}
 
     assert other_ids
-    assert other_ids.isdisjoint(photo["id"] for photo in library.list_photos())
+    assert other_ids.isdisjoint(photo["id"] for photo in read_json(library.refresh())["items"])
 
 
 @refreshing_services

@@ -71,6 +71,7 @@ def test_a_portrait_heic_is_never_rotated_twice(
     empty_library: Library, container_orientation: int, exif_orientation: int
 ) -> None:
     # The encoder writes the orientation both as the container's rotation and as the EXIF tag.
+    # Only the container's counts in HEIF, so with the tag alone the pixels are already upright.
     content = encode_photo("HEIF", container_orientation)
     assert (b"irot" in content) == (container_orientation == 6)
     content = replace_exif_orientation(content, container_orientation, exif_orientation)

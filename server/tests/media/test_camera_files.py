@@ -6,6 +6,7 @@ from pathlib import Path
 import pytest
 from PIL import Image, ImageChops, ImageOps, ImageStat
 
+from dev.simulators.control import Fault
 from tests.support.libraries import Library, Record
 
 COMPARISON_SIZE = (16, 16)
@@ -47,6 +48,9 @@ def test_every_thumbnail_is_upright(
     camera_directory: Path,
     expected_records: dict[str, Record],
 ) -> None:
+    # The service refuses every thumbnail, so that each one is rendered by this server.
+    library.control.add_fault(Fault(kind="status", status=409, operation="thumbnail", count=None))
+
     for name, expected in expected_records.items():
         thumbnail = library.download_image(photos[name]["thumbUrl"])
         with Image.open(camera_directory / name) as original:

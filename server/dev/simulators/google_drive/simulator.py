@@ -49,9 +49,7 @@ class GoogleDriveSimulator(StorageSimulator):
         return "download" if request.args.get("alt") == "media" else super().get_operation()
 
     def build_rate_limit_response(self, retry_after_seconds: int) -> Response:
-        response = build_error_response(403, "userRateLimitExceeded")
-        response.headers["Retry-After"] = str(retry_after_seconds)
-        return response
+        return build_error_response(403, "userRateLimitExceeded")
 
     def grant_token(self) -> JsonObject:
         token = self.oauth.grant_token()
