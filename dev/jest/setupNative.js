@@ -6,6 +6,15 @@ const {
   ReanimatedLogLevel,
 } = require('react-native-reanimated');
 
+/** NativeWind logs the first on import; the bottom sheet logs the second without native views. */
+const LIBRARY_WARNING_PATTERN =
+  /^(ImageBackground is deprecated|Couldn't find the scrollable node handle)/;
+
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) warn(message, ...details);
+};
+
 setUpTests();
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
@@ -15,12 +24,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// Registering NativeWind's components reads the deprecated ImageBackground, which logs a warning.
-const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
-require('react-native-css-interop/dist/runtime/components');
-warnSpy.mockRestore();
-
 // NativeWind has no public test setup for a whole stylesheet, which is why its version is pinned.
+require('react-native-css-interop/dist/runtime/components');
 require('react-native-css-interop/dist/runtime/native/styles').injectData(
   JSON.parse(readFileSync('.cache/jest-styles.json', 'utf8')),
 );
