@@ -4,6 +4,7 @@ import { linkAccount } from '../support/linkAccount';
 import {
   connectExternalDisplay,
   getInfoPanel,
+  getPager,
   openExplorePhoto,
   openSearchResult,
   startExploreSlideshow,
@@ -36,6 +37,11 @@ test('own private photo, its menu and its share sheet', async ({ page }) => {
   await openSearchResult(page, 'Under the bridge');
   await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'viewer-own');
+  await getButton(page, 'Info').tap();
+  await expect(getInfoPanel(page).getByText('Licence')).toBeAttached();
+  await captureScreen(page, 'viewer-info-location');
+  await getPager(page).tap({ position: { x: 195, y: 200 } });
+  await expect(getInfoPanel(page)).toBeHidden();
   await getButton(page, 'More').tap();
   await captureScreen(page, 'viewer-menu');
   await page.getByRole('button', { name: 'Close sheet' }).tap({ position: { x: 10, y: 10 } });

@@ -1,7 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,7 +45,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const sheetIndex = useSharedValue(CLOSED_SHEET_INDEX);
   const isSheetOpen = isInfoOpen && !layout.canDockInfo;
-  const closeSheet = (): void => sheetRef.current?.close();
+  const closeSheet = useCallback(() => sheetRef.current?.close(), []);
   useAndroidBackButton(isSheetOpen && isFocused, closeSheet);
 
   function handleVerticalSwipe(direction: 'up' | 'down'): void {
