@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
-import { renderApp, TABLET_WINDOW } from '../../../dev/test-support/renderApp';
+import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from '../../../dev/test-support/renderApp';
 import {
   adjustPager,
   dragPager,
@@ -20,14 +19,15 @@ function listLargeImageUrls(): string[] {
 }
 
 async function expectScale(index: number, scale: number): Promise<void> {
-  await waitFor(() => {
-    const { transform } = getAnimatedStyle(screen.getByTestId(`viewer-page-${index}`));
-    expect(transform).toContainEqual({ scale });
-  });
+  const transform = [{ translateX: 0 }, { translateY: 0 }, { scale }];
+  await waitFor(() =>
+    expect(screen.getByTestId(`viewer-page-${index}`)).toHaveAnimatedStyle({ transform }),
+  );
 }
 
 async function pinchPager(scale: number): Promise<void> {
-  const events = [{ scale: 1 }, { scale }, { scale }];
+  const centre = { focalX: PHONE_WINDOW.width / 2, focalY: PHONE_WINDOW.height / 2 };
+  const events = [1, scale, scale].map((value) => ({ ...centre, scale: value }));
   await act(async () => fireGestureHandler(getByGestureTestId('viewer-pinch'), events));
 }
 
