@@ -10,6 +10,7 @@ from lightstack.images.decoder import decode_pixels, open_image
 
 _THUMBNAIL_QUALITY = 85
 _MAX_JPEG_EXIF_BYTES = 65533
+_MODES_WITH_OWN_PROFILES = ("CMYK", "L")
 _SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 
@@ -35,10 +36,11 @@ def create_thumbnail(source_path: Path, max_edge: int) -> bytes:
         image.draft(None, (max_edge, max_edge))
         decode_pixels(image)
         ImageOps.exif_transpose(image, in_place=True)
-        thumbnail = _convert_to_srgb(image)
+        thumbnail = image if image.mode in _MODES_WITH_OWN_PROFILES else _flatten_to_rgb(image)
         thumbnail.thumbnail((max_edge, max_edge), Image.Resampling.LANCZOS)
         output = BytesIO()
-        thumbnail.save(output, "JPEG", quality=_THUMBNAIL_QUALITY, comment=b"")
+        srgb_thumbnail = _convert_to_srgb(thumbnail, image.info.get("icc_profile"))
+        srgb_thumbnail.save(output, "JPEG", quality=_THUMBNAIL_QUALITY, comment=b"")
         return output.getvalue()
 
 
@@ -50,19 +52,17 @@ def _serialise_exif(image: Image.Image) -> bytes:
     return exif.tobytes()
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
-    icc_profile = image.info.get("icc_profile")
+def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     if not icc_profile:
         return _flatten_to_rgb(image)
-    source = image if image.mode in ("CMYK", "L") else _flatten_to_rgb(image)
     try:
         converted = ImageCms.profileToProfile(
-            source, BytesIO(icc_profile), _SRGB_PROFILE, outputMode="RGB"
+            image, BytesIO(icc_profile), _SRGB_PROFILE, outputMode="RGB"
         )
     except ImageCms.PyCMSError:
         # Viewers ignore a damaged profile too.
         converted = None
-    return converted or _flatten_to_rgb(source)
+    return converted or _flatten_to_rgb(image)
 
 
 def _flatten_to_rgb(image: Image.Image) -> Image.Image:

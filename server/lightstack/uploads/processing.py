@@ -48,13 +48,14 @@ def compute_retry_delay_seconds(attempt_count: int) -> float:
 
 
 def _run_attempt(lease: Lease) -> None:
+    had_unknown_outcome = lease.upload.is_send_started
     try:
         _advance_upload(Attempt.create(lease))
     except LeaseLostError:
         raise
     except (*REFUSALS, UnsupportedOperationError) as error:
         logger.info("upload_refused", upload_id=lease.upload.id, detail=error.detail)
-        lease.finish("failed", error=error.message)
+        lease.finish("failed", error=error.message, is_send_started=had_unknown_outcome)
     except RateLimitedError as error:
         lease.release(error.retry_after_seconds, is_attempt_counted=False)
     except (AlbumPendingError, TokenInvalidError):

@@ -47,6 +47,16 @@ def test_cancellation_stops_a_worker_that_has_not_begun_to_send(
         lease.save(is_send_started=True)
 
 
+def test_cancelling_a_refused_upload_has_no_notice(
+    uploads: UploadClient, flickr: ControlClient
+) -> None:
+    flickr.add_fault(Fault(kind="api_error", code=5, operation="upload"))
+
+    ticket = uploads.cancel(uploads.upload()["ticket"])
+
+    assert (ticket["state"], ticket["notices"], ticket["error"]) == ("cancelled", [], None)
+
+
 def test_cancelling_a_finished_upload_says_that_it_was_stored(uploads: UploadClient) -> None:
     ticket = uploads.cancel(uploads.upload()["ticket"])
 
