@@ -9,7 +9,11 @@ function toPickedFile(file: File): PickedFile {
   };
 }
 
-function openFileChooser(options: Partial<HTMLInputElement>): Promise<PickResult> {
+function openFileChooser(options: {
+  accept?: string;
+  capture?: string;
+  multiple?: boolean;
+}): Promise<PickResult> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
   return new Promise((resolve) => {
     const resolveSelection = () =>

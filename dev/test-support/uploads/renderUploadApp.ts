@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { UploadRequest } from '../../../src/services/uploads/uploadJob';
 import type { UploadTicket } from '../../../src/services/uploads/uploadTransport';
@@ -10,10 +10,6 @@ import { createUploadRequest } from './createUploadRequest';
 import { createTicket } from './fakeUploadServer';
 
 export const FIELD_NOTES = buildAccount();
-
-export async function pressButton(name: string | RegExp, role = 'button'): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 /** Renders the app with Field Notes linked. Transfers stay open until `acceptUploads` is called. */
 export async function renderUploadApp(options: Parameters<typeof renderApp>[0] = {}) {

@@ -49,10 +49,8 @@ export function DraftPhotos({ draft, photos, composer, picking }: DraftPhotosPro
             key={details.uri}
             photo={detailsPhoto}
             composer={composer}
-            onSave={(overrides) => {
-              draft.updatePhoto(details.uri, { overrides });
-              closeDetails();
-            }}
+            onChange={(overrides) => draft.updatePhoto(details.uri, { overrides })}
+            onDone={closeDetails}
           />
         )}
       </Sheet>

@@ -2,16 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { ComposerForm } from '../../hooks/composer/useComposerForm';
-import { useMetadataForm } from '../../hooks/metadata/useMetadataForm';
+import { usePhotoOverridesForm } from '../../hooks/composer/usePhotoOverridesForm';
 import { describeLocationChoice, getFormatName } from '../../services/composer/describeDraft';
 import {
   getDraftLocation,
-  getOverrides,
   OVERRIDABLE_FIELDS,
   type DraftPhoto,
   type PhotoOverrides,
 } from '../../services/composer/draftPhoto';
-import { EMPTY_METADATA } from '../../services/photos/metadataSchema';
 import { formatCoordinates } from '../../utils/coordinates';
 import { formatTakenDateTime } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
@@ -23,15 +21,14 @@ import { Note } from './Note';
 type PhotoDetailsFormProps = {
   photo: DraftPhoto;
   composer: ComposerForm;
-  onSave: (overrides: PhotoOverrides) => void;
+  onChange: (overrides: PhotoOverrides) => void;
+  onDone: () => void;
 };
 
 /** One photo's file details, and the title, caption and pin in which it differs from the batch. */
-export function PhotoDetailsForm({ photo, composer, onSave }: PhotoDetailsFormProps) {
+export function PhotoDetailsForm({ photo, composer, onChange, onDone }: PhotoDetailsFormProps) {
   const { account, capability } = composer.target;
-  const { title, caption, location } = composer.form.getValues();
-  const batchValues = { title, caption, location };
-  const form = useMetadataForm({ ...EMPTY_METADATA, ...batchValues, ...photo.overrides });
+  const form = usePhotoOverridesForm(composer.form, photo.overrides, onChange);
   const locationMode = useWatch({ control: form.control, name: 'location.mode' });
   const fields = OVERRIDABLE_FIELDS.filter((field) => capability.fields.includes(field));
   const locationNote = locationMode !== 'exif' && describeLocationChoice([photo], locationMode);
@@ -48,10 +45,7 @@ export function PhotoDetailsForm({ photo, composer, onSave }: PhotoDetailsFormPr
         />
       )}
       {locationNote && <Note text={locationNote} />}
-      <Button
-        label="Done"
-        onPress={form.handleSubmit((values) => onSave(getOverrides(values, batchValues)))}
-      />
+      <Button label="Done" onPress={form.handleSubmit(onDone)} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createJpegBytes } from '../../../dev/fake-device/fileTransfer';
-import { pressButton, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
+import { renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import type { LibraryAccess } from '../../device/photoSources';
 
 async function openBrowsableLibrary(access: LibraryAccess) {

@@ -18,7 +18,8 @@ export function WifiOnlySwitch() {
       hasDivider
       trailing={
         <Switch
-          aria-label={LABEL}
+          accessible
+          accessibilityLabel={LABEL}
           value={isWifiOnly}
           onValueChange={(value) => updateSettings({ isWifiOnly: value })}
           trackColor={{ true: colors.button, false: colors.secondary }}

@@ -6,6 +6,7 @@ export const QUEUE_STATUS_ICONS: Record<QueueSummary['status'], IconName> = {
   processing: 'cloud-upload',
   failed: 'alert-circle',
   offline: 'cloud-offline',
+  unreachable: 'cloud-offline',
   account_expired: 'alert-circle',
   paused: 'pause-circle',
   wifi_only: 'wifi',

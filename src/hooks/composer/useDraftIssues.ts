@@ -26,8 +26,8 @@ export function useDraftIssues({ account, capability }: UploadTarget, batchId: s
         .map((job) => job.fingerprint),
     ),
   );
+  const queuedFingerprintSet = new Set(queuedFingerprints);
   const isKnownFingerprint = (fingerprint: string) =>
-    uploadKeys.has(getUploadKey(account.id, fingerprint)) ||
-    queuedFingerprints.includes(fingerprint);
+    uploadKeys.has(getUploadKey(account.id, fingerprint)) || queuedFingerprintSet.has(fingerprint);
   return (photo) => getDraftIssue(photo, capability, isKnownFingerprint);
 }

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,11 +6,24 @@ import { useServices } from '../../context/ServicesContext';
 import { queryKeys } from '../../services/api/queryKeys';
 import { systemClock } from '../../services/uploads/clock';
 import { watchFinishedUploads } from '../../services/uploads/watchFinishedUploads';
+import { useIsOffline } from '../useIsOffline';
 
-/** Runs the queue, tells it whether the app is in the foreground, and refreshes lists after uploads. */
+/** Query keys match by their leading parts, so `{ kind }` selects every list of that kind. */
+function refreshOwnLists(queryClient: QueryClient, accountId: string): void {
+  const affectedKeys = [
+    ...['photos', 'album', 'group'].map((kind) => [...queryKeys.photoLists(accountId), { kind }]),
+    queryKeys.albumList(accountId),
+  ];
+  affectedKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+}
+
+/** Runs the queue, keeps it informed of the app's state, and refreshes lists after uploads. */
 export function useUploadQueueEffects(): void {
   const { uploadQueue } = useServices();
   const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+
+  useEffect(() => uploadQueue.setServerReachable(!isOffline), [uploadQueue, isOffline]);
 
   useEffect(() => uploadQueue.start(), [uploadQueue]);
 
@@ -23,10 +36,9 @@ export function useUploadQueueEffects(): void {
 
   useEffect(
     () =>
-      watchFinishedUploads(uploadQueue.store, systemClock, (accountId) => {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.photoLists(accountId) });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.albumLists(accountId) });
-      }),
+      watchFinishedUploads(uploadQueue.store, systemClock, (accountId) =>
+        refreshOwnLists(queryClient, accountId),
+      ),
     [uploadQueue, queryClient],
   );
 }

@@ -2,11 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { buildAccount, buildAlbum, getOwnerFields } from '../../../dev/fake-server/records';
 import { createExifJpeg } from '../../../dev/test-support/uploads/exifSegment';
-import {
-  FIELD_NOTES,
-  pressButton,
-  renderUploadApp,
-} from '../../../dev/test-support/uploads/renderUploadApp';
+import { FIELD_NOTES, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import type { FakeData } from '../../../dev/fake-server/data';
 
 const GEOTAGGED_JPEG = createExifJpeg({
@@ -130,6 +127,18 @@ describe('files', () => {
 
     await waitFor(() => expect(listJobs()).toMatchObject([{ title: 'River' }, { title: 'Otter' }]));
   });
+});
+
+test('keeps the title of one photo without a press on Done', async () => {
+  await renderComposer({ 'a.jpg': PLAIN_JPEG });
+  await pressButton('Details of a.jpg');
+
+  await fireEvent.changeText(
+    within(await screen.findByLabelText('a.jpg')).getByLabelText('Title'),
+    'Otter',
+  );
+
+  expect(await screen.findByRole('button', { name: 'Details of a.jpg, Edited' })).toBeOnTheScreen();
 });
 
 describe('accounts', () => {

@@ -3,11 +3,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { io } from 'socket.io-client';
 
 import { CELLULAR } from '../../../dev/fake-device/network';
-import {
-  FIELD_NOTES,
-  pressButton,
-  renderUploadApp,
-} from '../../../dev/test-support/uploads/renderUploadApp';
+import { FIELD_NOTES, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
+import { pressButton } from '../../../dev/test-support/pressButton';
 
 jest.mock('socket.io-client', () => ({
   io: jest.fn(() => ({ on: jest.fn(), disconnect: jest.fn() })),

@@ -87,10 +87,12 @@ describe('capturePhoto', () => {
 
   it('keeps the capture when saving and locating are both refused', async () => {
     const { draft, device, listPhotos } = await createDraft('capture.jpg');
-    device.sharing.requestSavePermission.mockResolvedValue(false);
-    device.location.requestPermission.mockResolvedValue(false);
+    const sharing = { ...device.sharing, requestSavePermission: async () => false };
+    const location = { ...device.location, requestPermission: async () => false };
 
-    expect(await capturePhoto(device, draft)).toBe('added_without_saving');
+    expect(await capturePhoto({ ...device, sharing, location }, draft)).toBe(
+      'added_without_saving',
+    );
     expect(listPhotos()).toHaveLength(1);
   });
 });

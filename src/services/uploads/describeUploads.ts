@@ -9,6 +9,7 @@ const WAITING_TEXTS: Record<BlockReason, string> = {
   account_expired: 'Paused until you sign in again',
   paused: 'Paused',
   wifi_only: 'Waiting for Wi-Fi',
+  unreachable: 'Waiting for the server',
   rate_limited: 'The server is busy. Continuing shortly',
 };
 

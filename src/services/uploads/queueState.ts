@@ -10,6 +10,7 @@ export type QueueState = {
   isWifiOnly: boolean;
   isForeground: boolean;
   connection: ConnectionState;
+  isServerReachable: boolean;
   activeAccountIds: string[];
   rateLimitsByAccountId: Record<string, RateLimit>;
   /** True while the last write of the queue to storage has failed. */
@@ -22,12 +23,14 @@ export const INITIAL_QUEUE_STATE: QueueState = {
   isWifiOnly: false,
   isForeground: true,
   connection: { isConnected: true, isWifi: false },
+  isServerReachable: true,
   activeAccountIds: [],
   rateLimitsByAccountId: {},
   hasStorageError: false,
 };
 
-export type BlockReason = 'offline' | 'account_expired' | 'paused' | 'wifi_only' | 'rate_limited';
+export type BlockReason =
+  'offline' | 'account_expired' | 'paused' | 'wifi_only' | 'unreachable' | 'rate_limited';
 
 /** Returns why no transfer to `accountId` may start, or null if one may. */
 export function getBlockReason(state: QueueState, accountId: string): BlockReason | null {
@@ -35,6 +38,7 @@ export function getBlockReason(state: QueueState, accountId: string): BlockReaso
   if (state.isPaused) return 'paused';
   if (!state.connection.isConnected) return 'offline';
   if (state.isWifiOnly && !state.connection.isWifi) return 'wifi_only';
+  if (!state.isServerReachable) return 'unreachable';
   return accountId in state.rateLimitsByAccountId ? 'rate_limited' : null;
 }
 
@@ -42,9 +46,10 @@ export function getBlockReason(state: QueueState, accountId: string): BlockReaso
 export function isQueueRunning(state: QueueState): boolean {
   return state.jobs.some((job) => {
     const reason = getBlockReason(state, job.accountId);
-    const needsTransfer =
-      job.state === 'queued' || job.state === 'uploading' || job.retryAt !== null;
-    return needsTransfer && (reason === null || reason === 'rate_limited');
+    const needsTransfer = job.state === 'queued' || job.retryAt !== null;
+    return (
+      job.state === 'uploading' || (needsTransfer && (reason === null || reason === 'rate_limited'))
+    );
   });
 }
 

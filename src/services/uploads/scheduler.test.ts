@@ -85,6 +85,24 @@ describe('connection', () => {
     expect(harness.listStates()).toEqual(['uploading']);
   });
 
+  it('starts nothing while the server is unreachable, but lets running transfers continue', async () => {
+    await harness.enqueuePhotos(1);
+    harness.queue.setServerReachable(false);
+    await harness.enqueuePhotos(1);
+
+    expect(harness.listStates()).toEqual(['uploading', 'queued']);
+  });
+
+  it('retries a failed job when the server answers again', async () => {
+    await harness.enqueuePhotos(1);
+    await harness.server.getTransfer().reject(NETWORK_FAILURE);
+    harness.queue.setServerReachable(false);
+    harness.queue.setServerReachable(true);
+    await flushPromises();
+
+    expect(harness.listStates()).toEqual(['uploading']);
+  });
+
   it('stops a transfer when Wi-Fi only is set and the device moves to mobile data', async () => {
     await harness.queue.updateSettings({ isWifiOnly: true });
     await harness.enqueuePhotos(1);

@@ -24,7 +24,8 @@ export function createScheduler({ clock, repository, runner }: Dependencies): Qu
         continue;
       }
       const reason = getBlockReason(store.getState(), job.accountId);
-      if (reason === null || reason === 'rate_limited') continue;
+      // A transfer that fills a slow connection can itself make the server's health check time out.
+      if (reason === null || reason === 'rate_limited' || reason === 'unreachable') continue;
       runner.endTransfer(jobId, { type: reason === 'offline' ? 'disconnected' : 'suspended' });
     }
   }

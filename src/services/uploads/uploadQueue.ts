@@ -115,6 +115,12 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     if (isForeground) retryTransientFailures();
   }
 
+  function setServerReachable(isServerReachable: boolean): void {
+    if (isServerReachable === store.getState().isServerReachable) return;
+    store.setState({ isServerReachable });
+    if (isServerReachable) retryTransientFailures();
+  }
+
   function updateSettings(changes: Partial<QueueSettings>): Promise<void> {
     store.setState(changes);
     const { isPaused, isWifiOnly } = store.getState();
@@ -143,6 +149,7 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     enqueue,
     createBatchId: dependencies.createId,
     setForeground,
+    setServerReachable,
     updateSettings,
     retryJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'retried' }),
     cancelJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'cancelled' }),
