@@ -1,11 +1,13 @@
 """Session tokens. Each opens one account, and is checked against that account's row."""
 
 from datetime import timedelta
+from functools import lru_cache
 
 from flask import request
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from pydantic import SecretStr
 from sqlalchemy import update
 
 from lightstack.accounts.models import LinkedAccount
@@ -14,7 +16,9 @@ from lightstack.connectors.errors import TokenExpiredError, TokenRevokedError
 from lightstack.database import get_current_time
 from lightstack.errors import UnauthorizedError
 from lightstack.extensions import db
+from lightstack.runtime import get_settings
 
+DECODED_TOKEN_CACHE_SIZE = 4096
 LAST_USED_PRECISION = timedelta(days=1)
 _TOKEN_ACCOUNT_ID_KEY = "lightstack.token_account_id"
 _ACCOUNT_KEY = "lightstack.account"
@@ -69,6 +73,12 @@ def ensure_active(account: AccountSnapshot) -> None:
 
 
 def _decode_account_id(token: str) -> str | None:
+    return _decode_with_key(token, get_settings().session_secret_key)
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_with_key(token: str, _secret_key: SecretStr) -> str | None:
+    """Tokens never expire, so the result depends only on the token and the app's secret key."""
     try:
         return str(decode_token(token)["sub"])
     except (JWTExtendedException, PyJWTError):

@@ -12,9 +12,11 @@ from lightstack.accounts.lifecycle import remove_account
 from lightstack.accounts.snapshot import AccountSnapshot, load_account
 from lightstack.connectors.capabilities import Service
 from lightstack.errors import UnauthorizedError
+from lightstack.json_parser import StrictJsonParser
 from lightstack.schemas import AccountQuerySchema, OptionalAccountQuerySchema
 
 blueprint = Blueprint("accounts", __name__, template_folder="templates")
+blueprint.ARGUMENTS_PARSER = StrictJsonParser()
 
 HTML_RESPONSE = {"schema": {"type": "string"}, "content_type": "text/html"}
 

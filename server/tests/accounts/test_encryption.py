@@ -1,4 +1,5 @@
 import json
+from dataclasses import replace
 
 from cryptography.fernet import Fernet
 from flask import Flask
@@ -48,3 +49,13 @@ def test_old_key_is_not_needed_after_rotation(
 
     _, credentials = load_credentials(create_app_with_keys(settings, [new_key]), owner.id)
     assert credentials == expected_credentials
+
+
+def test_session_token_is_refused_after_the_secret_key_changes(
+    settings: Settings, owner: AccountClient
+) -> None:
+    assert owner.get("/accounts").status_code == 200
+    new_settings = settings.model_copy(update={"session_secret_key": SecretStr("n" * 32)})
+    client = create_app(new_settings, create_memory_backends(), {}).test_client()
+
+    assert replace(owner, client=client).get("/accounts").status_code == 401

@@ -75,8 +75,17 @@ def test_body_above_one_megabyte_is_refused(owner: AccountClient) -> None:
     assert read_json(response, 413)["code"] == "too_large"
 
 
-def test_malformed_json_is_refused(owner: AccountClient) -> None:
-    response = owner.send("PATCH", PHOTO_PATH, data="{", content_type="application/json")
+def test_body_of_another_type_is_refused(owner: AccountClient) -> None:
+    response = owner.send("PATCH", PHOTO_PATH, data='{"title": "Dusk"}', content_type="text/plain")
+
+    assert response.status_code == 415
+
+
+@pytest.mark.parametrize(
+    "body", ["{", "[" * 100_000, "9" * 5000], ids=["truncated", "deeply_nested", "huge_number"]
+)
+def test_malformed_json_is_refused(owner: AccountClient, body: str) -> None:
+    response = owner.send("PATCH", PHOTO_PATH, data=body, content_type="application/json")
 
     assert read_json(response, 422)["fieldErrors"] == {"json": ["Invalid JSON body."]}
 

@@ -13,7 +13,7 @@ photo_page_schema = schemas.PhotoPageSchema()
 
 
 @blueprint.get("/albums")
-@blueprint.arguments(request_schemas.OwnerQuerySchema, location="query")
+@blueprint.arguments(request_schemas.OwnerQuerySchema(), location="query")
 @blueprint.response(200, album_page_schema)
 def list_albums(query: ReadQuery) -> Response:
     """List the account's albums, or those of `owner`."""
@@ -28,7 +28,7 @@ def list_albums(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/albums/<id>")
-@blueprint.arguments(request_schemas.ReadQuerySchema, location="query")
+@blueprint.arguments(request_schemas.ReadQuerySchema(), location="query")
 @blueprint.response(200, album_schema)
 def get_album(query: ReadQuery, id: str) -> Response:
     """Get an album."""
@@ -39,7 +39,7 @@ def get_album(query: ReadQuery, id: str) -> Response:
 
 
 @blueprint.get("/albums/<id>/photos")
-@blueprint.arguments(request_schemas.PageQuerySchema, location="query")
+@blueprint.arguments(request_schemas.PageQuerySchema(), location="query")
 @blueprint.response(200, photo_page_schema)
 def list_album_photos(query: ReadQuery, id: str) -> Response:
     """List an album's photos in the album's order."""

@@ -13,7 +13,7 @@ photo_page_schema = schemas.PhotoPageSchema()
 
 
 @blueprint.get("/groups")
-@blueprint.arguments(request_schemas.GroupListQuerySchema, location="query")
+@blueprint.arguments(request_schemas.GroupListQuerySchema(), location="query")
 @blueprint.response(200, group_page_schema)
 def list_groups(query: ReadQuery) -> Response:
     """Search all groups with `q`, or list those of the account or of `owner`."""
@@ -31,7 +31,7 @@ def list_groups(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/groups/<id>")
-@blueprint.arguments(request_schemas.ReadQuerySchema, location="query")
+@blueprint.arguments(request_schemas.ReadQuerySchema(), location="query")
 @blueprint.response(200, group_schema)
 def get_group(query: ReadQuery, id: str) -> Response:
     """Get a group."""
@@ -42,7 +42,7 @@ def get_group(query: ReadQuery, id: str) -> Response:
 
 
 @blueprint.get("/groups/<id>/photos")
-@blueprint.arguments(request_schemas.PageQuerySchema, location="query")
+@blueprint.arguments(request_schemas.PageQuerySchema(), location="query")
 @blueprint.response(200, photo_page_schema)
 def list_group_photos(query: ReadQuery, id: str) -> Response:
     """List the photos in a group's pool."""

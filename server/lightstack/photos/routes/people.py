@@ -12,7 +12,7 @@ person_schema = schemas.PersonSchema()
 
 
 @blueprint.get("/contacts")
-@blueprint.arguments(request_schemas.PageQuerySchema, location="query")
+@blueprint.arguments(request_schemas.PageQuerySchema(), location="query")
 @blueprint.response(200, contact_page_schema)
 def list_contacts(query: ReadQuery) -> Response:
     """List the account's contacts."""
@@ -26,7 +26,7 @@ def list_contacts(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/people/<id>")
-@blueprint.arguments(request_schemas.ReadQuerySchema, location="query")
+@blueprint.arguments(request_schemas.ReadQuerySchema(), location="query")
 @blueprint.response(200, person_schema)
 def get_person(query: ReadQuery, id: str) -> Response:
     """Get a person's profile."""

@@ -7,17 +7,19 @@ from lightstack.connectors import protocols
 from lightstack.connectors.queries import PhotoFilter, SearchQuery
 from lightstack.connectors.records import Coordinates
 from lightstack.connectors.uploading import LocationEditor
+from lightstack.json_parser import StrictJsonParser
 from lightstack.photos import editing, request_schemas, schemas
 from lightstack.photos.caller import Caller, Read, identify_caller, require_signed_in
 from lightstack.photos.request_schemas import ReadQuery
 from lightstack.schemas import AccountQuerySchema
 
 blueprint = Blueprint("photos", __name__)
+blueprint.ARGUMENTS_PARSER = StrictJsonParser()
 photo_page_schema = schemas.PhotoPageSchema()
 
 
 @blueprint.get("/photos")
-@blueprint.arguments(request_schemas.PhotoListQuerySchema, location="query")
+@blueprint.arguments(request_schemas.PhotoListQuerySchema(), location="query")
 @blueprint.response(200, photo_page_schema)
 def list_photos(query: ReadQuery) -> Response:
     """List the photos of a tab."""
@@ -26,7 +28,7 @@ def list_photos(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/search")
-@blueprint.arguments(request_schemas.SearchQuerySchema, location="query")
+@blueprint.arguments(request_schemas.SearchQuerySchema(), location="query")
 @blueprint.response(200, photo_page_schema)
 def search_photos(query: ReadQuery) -> Response:
     """Search by any combination of keyword, location and owner."""
@@ -41,7 +43,7 @@ def search_photos(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/photos/<id>")
-@blueprint.arguments(request_schemas.ReadQuerySchema, location="query")
+@blueprint.arguments(request_schemas.ReadQuerySchema(), location="query")
 @blueprint.response(200, schemas.PhotoDetailsSchema)
 def get_photo(query: ReadQuery, id: str) -> Response:
     """Get a photo with its EXIF, location, albums and groups."""
