@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getPhotoTiles } from './support/browsing';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleTiles, openLibrary } from './support/library';
+import { getButton, openLibrary } from './support/library';
 import { getServiceRow, linkAccount, openAddAccount, signIn } from './support/linkAccount';
 
 const STUDIO_TITLE = /^Study: /;
@@ -31,7 +32,7 @@ test('acceptance 4: "bridge" with a 5 km pin and owner "Me" finds only own photo
   await getButton(page, 'Search here').click();
 
   await expect(getButton(page, 'Location, within 5 km')).toBeVisible();
-  await expect(getVisibleTiles(page)).toHaveCount(2);
+  await expect(getPhotoTiles(page)).toHaveCount(2);
   await expect(getButton(page, 'Suspension bridge at dusk')).toBeVisible();
   await expect(getButton(page, 'Under the bridge')).toBeVisible();
 });
@@ -42,13 +43,13 @@ test('acceptance 6: after switching accounts, the Photos tab shows the second ac
   await linkAccount(page, 'Flickr', 'Field Notes');
   await linkAccount(page, 'Flickr', 'Studio');
   await openLibrary(page, 'Field Notes');
-  const fieldNotesTitle = await getVisibleTiles(page).first().getAttribute('aria-label');
+  const fieldNotesTitle = await getPhotoTiles(page).first().getAttribute('aria-label');
 
   await getButton(page, 'Switch account, Field Notes').click();
   await page.getByRole('radio', { name: 'Studio, Flickr' }).click();
 
   await expect(page.getByRole('tab', { name: 'Photos' })).toHaveAttribute('aria-selected', 'true');
-  await expect(getVisibleTiles(page).first()).toHaveAccessibleName(STUDIO_TITLE);
+  await expect(getPhotoTiles(page).first()).toHaveAccessibleName(STUDIO_TITLE);
   await expect(getButton(page, `${fieldNotesTitle}`)).toHaveCount(0);
 });
 
@@ -60,7 +61,7 @@ test('the accounts and the active one survive a restart', async ({ page }) => {
 
   await expect(getButton(page, 'Switch account, Field Notes')).toBeVisible();
   await openLibrary(page, 'Studio');
-  await expect(getVisibleTiles(page).first()).toHaveAccessibleName(STUDIO_TITLE);
+  await expect(getPhotoTiles(page).first()).toHaveAccessibleName(STUDIO_TITLE);
 });
 
 test('cancelling on the sign-in page shows a toast and stores nothing', async ({ page }) => {
@@ -87,7 +88,7 @@ test('a revoked account is repaired in place by signing in again', async ({
 }) => {
   await linkAccount(page, 'Flickr', 'Studio');
   await openLibrary(page, 'Studio');
-  await expect(getVisibleTiles(page).first()).toBeVisible();
+  await expect(getPhotoTiles(page).first()).toBeVisible();
   await getSimulator('flickr').revokeTokens('studio');
   await page.getByRole('tab', { name: 'Groups' }).click();
 

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { getPhotoTiles } from './support/browsing';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleTiles, openEditor, openLibrary } from './support/library';
+import { getButton, openEditor, openLibrary } from './support/library';
 import { linkAccount } from './support/linkAccount';
 
 async function openNewestPhoto(page: Page): Promise<void> {
   await openLibrary(page, 'Field Notes');
-  await getVisibleTiles(page).first().click();
+  await getPhotoTiles(page).first().click();
 }
 
 async function replaceTags(page: Page, typedText: string): Promise<void> {
@@ -68,7 +69,7 @@ test('a new title makes one write to Flickr and shows in the grid', async ({
   const methods = Object.keys(await getSimulator('flickr').getCallCounts());
   expect(methods.filter((method) => !method.includes('.get'))).toEqual(['flickr.photos.setMeta']);
   await getButton(page, 'Close').click();
-  await expect(getVisibleTiles(page).first()).toHaveAccessibleName('Größe 東京 📷');
+  await expect(getPhotoTiles(page).first()).toHaveAccessibleName('Größe 東京 📷');
 });
 
 test('a new album appears in the Albums tab with the photo', async ({ page }) => {

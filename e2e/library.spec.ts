@@ -1,12 +1,13 @@
+import { getPhotoTiles } from './support/browsing';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleTiles, openLibrary } from './support/library';
+import { getButton, openLibrary } from './support/library';
 import { linkAccount } from './support/linkAccount';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await linkAccount(page, 'Flickr', 'Field Notes');
   await openLibrary(page, 'Field Notes');
-  await expect(getVisibleTiles(page).first()).toBeVisible();
+  await expect(getPhotoTiles(page).first()).toBeVisible();
 });
 
 test('the month picker reaches the oldest of 40,000 photos in one call', async ({
@@ -46,5 +47,5 @@ test('a contact opens on their own page', async ({ page }) => {
   await getButton(page.getByRole('dialog'), 'Night Walks').click();
 
   await expect(page.getByRole('heading', { name: 'Night Walks' }).first()).toBeVisible();
-  await expect(getVisibleTiles(page).first()).toBeVisible();
+  await expect(getPhotoTiles(page).first()).toBeVisible();
 });

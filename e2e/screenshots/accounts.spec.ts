@@ -1,5 +1,6 @@
+import { getPhotoTiles } from '../support/browsing';
 import { expect, test } from '../support/fixtures';
-import { getButton, getVisibleTiles, openEditor, openLibrary } from '../support/library';
+import { getButton, openEditor, openLibrary } from '../support/library';
 import { linkAccount, openAddAccount } from '../support/linkAccount';
 import { captureScreen } from './captureScreen';
 
@@ -56,7 +57,7 @@ test('empty and storage libraries', async ({ page, getSimulator }) => {
 test('edit', async ({ page, getSimulator }) => {
   await linkAccount(page, 'Flickr', 'Field Notes');
   await openLibrary(page, 'Field Notes');
-  await getVisibleTiles(page).first().click();
+  await getPhotoTiles(page).first().click();
   await openEditor(page);
   await captureScreen(page, 'edit');
 

@@ -14,7 +14,7 @@ test('the range covers the months of both ends and nothing beyond', () => {
   ]);
 });
 
-test('a device clock behind the first upload still lists the current year', () => {
+test('an earliest date after the latest still lists the latest year', () => {
   expect(listYears(new Date(2027, 0), new Date(2026, 5)).map(({ year }) => year)).toEqual([2026]);
 });
 

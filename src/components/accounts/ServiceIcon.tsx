@@ -2,8 +2,9 @@ import { View } from 'react-native';
 
 import type { Service, ServiceId } from '../../types/api';
 import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
-/** The marks that Ionicons has. Other services show the icon of their kind. */
+/** The marks that Ionicons has. Other services show their initial. */
 const SERVICE_ICONS: Partial<Record<ServiceId, IconName>> = {
   flickr: 'logo-flickr',
   dropbox: 'logo-dropbox',
@@ -12,16 +13,18 @@ const SERVICE_ICONS: Partial<Record<ServiceId, IconName>> = {
   facebook: 'logo-facebook',
   instagram: 'logo-instagram',
 };
-const KIND_ICONS: Record<Service['kind'], IconName> = {
-  photo_sharing: 'images',
-  storage: 'cloud',
-  social: 'people',
-};
 
 export function ServiceIcon({ service }: { service: Service }) {
+  const icon = SERVICE_ICONS[service.service];
   return (
-    <View className="h-12 w-12 items-center justify-center rounded-xl bg-surface">
-      <Icon name={SERVICE_ICONS[service.service] ?? KIND_ICONS[service.kind]} size={24} />
+    <View aria-hidden className="h-12 w-12 items-center justify-center rounded-xl bg-surface">
+      {icon ? (
+        <Icon name={icon} size={24} />
+      ) : (
+        <Text variant="section" allowFontScaling={false}>
+          {service.name.charAt(0)}
+        </Text>
+      )}
     </View>
   );
 }

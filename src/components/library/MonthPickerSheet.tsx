@@ -12,6 +12,7 @@ const shortMonthFormat = new Intl.DateTimeFormat('en-GB', { month: 'short' });
 type MonthPickerSheetProps = {
   isOpen: boolean;
   firstAddedAt: string;
+  lastAddedAt: string;
   /** Null stands for the newest photos. */
   selectedMonth: Date | null;
   onSelect: (month: Date | null) => void;
@@ -21,6 +22,7 @@ type MonthPickerSheetProps = {
 export function MonthPickerSheet({
   isOpen,
   firstAddedAt,
+  lastAddedAt,
   selectedMonth,
   onSelect,
   onClose,
@@ -34,7 +36,7 @@ export function MonthPickerSheet({
       hasList
     >
       <SheetList
-        data={listYears(new Date(firstAddedAt), new Date())}
+        data={listYears(new Date(firstAddedAt), new Date(lastAddedAt))}
         keyExtractor={({ year }) => String(year)}
         renderItem={({ item: { year, months } }) => (
           <View className="pb-3">

@@ -26,7 +26,7 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
   const capabilities = useServiceInfo(account.service)?.capabilities;
   const { items, totalCount, isSyncing } = usePhotoList(source);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const canJump = capabilities?.monthJump && (items.length > 0 || month !== null);
+  const [newestPhoto] = usePhotoList({ kind: 'photos', accountId: account.id }).items;
 
   function selectMonth(selectedMonth: Date | null): void {
     setIsPickerOpen(false);
@@ -53,7 +53,7 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
       {isSyncing && <SyncProgress foundCount={totalCount ?? items.length} noun="photo" />}
       <View className="flex-1">
         <PhotoGrid source={source} empty={empty} />
-        {canJump && account.firstAddedAt && (
+        {capabilities?.monthJump && account.firstAddedAt && newestPhoto?.addedAt && (
           <View className="absolute right-4 top-0.5">
             <Chip
               icon="calendar-outline"
@@ -67,6 +67,7 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
             <MonthPickerSheet
               isOpen={isPickerOpen}
               firstAddedAt={account.firstAddedAt}
+              lastAddedAt={newestPhoto.addedAt}
               selectedMonth={month}
               onSelect={selectMonth}
               onClose={() => setIsPickerOpen(false)}

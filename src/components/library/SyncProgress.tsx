@@ -10,7 +10,7 @@ export function SyncProgress({ foundCount, noun }: { foundCount: number; noun: s
     <View className="mx-4 my-2 min-h-11 flex-row items-center gap-2.5 rounded-xl bg-surface px-3">
       <Spinner label="Looking for photos" />
       <Text variant="secondary" color="primary" className="flex-1 py-2.5">
-        Looking for photos… {formatCount(foundCount, noun)} so far
+        Looking for photos…{foundCount > 0 && ` ${formatCount(foundCount, noun)} so far`}
       </Text>
     </View>
   );

@@ -24,7 +24,7 @@ export function EditPhotoForm({ accountId, photo }: { accountId: string; photo: 
           url={photo.largeUrl}
           accountId={accountId}
           itemId={photo.id}
-          className="aspect-[2/1] rounded-2xl"
+          className="h-40 rounded-2xl"
         />
         <MetadataFields control={form.control} accountId={accountId} fields={METADATA_FIELDS} />
       </ScrollView>

@@ -1,16 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../dev/fake-server/records';
 import { renderApp } from '../../../dev/test-support/renderApp';
+import { pressButton, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
 import { queryKeys } from '../../services/api/queryKeys';
 
 const FIELD_NOTES = buildAccount();
 const STUDIO = buildAccount({ displayName: 'Studio' });
 const EXPIRED_STUDIO = buildAccount({ displayName: 'Studio', status: 'expired' });
-
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('only the expired account offers to sign in again', async () => {
   await renderApp({
@@ -35,6 +32,15 @@ test('signing in again repairs the account', async () => {
   expect(
     await screen.findByRole('button', { name: 'Studio, Flickr, Signed in' }),
   ).toBeOnTheScreen();
+});
+
+test('the confirmation says how many photos are not uploaded yet', async () => {
+  const { enqueuePhotos } = await renderUploadApp({ route: { name: 'Accounts' } });
+  await enqueuePhotos({}, {}, {});
+
+  await pressButton('Sign out of Field Notes, Flickr');
+
+  expect(await screen.findByText(/^3 photos are not uploaded yet/)).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation keeps the account', async () => {

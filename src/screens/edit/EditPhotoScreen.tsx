@@ -32,7 +32,7 @@ function FormSkeleton() {
   return (
     <Skeleton>
       <View className="gap-2.5 px-4">
-        <View className="h-44 rounded-2xl bg-surface" />
+        <View className="h-40 rounded-2xl bg-surface" />
         <View className="h-16 rounded-xl bg-surface" />
         <View className="h-16 rounded-xl bg-surface" />
         <View className="h-20 rounded-xl bg-surface" />

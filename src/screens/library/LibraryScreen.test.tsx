@@ -65,13 +65,12 @@ test('choosing a month requests the photos added before its end', async () => {
   const { server } = await renderLibrary(FIELD_NOTES);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Jump to a month' }));
-  const year = new Date().getFullYear();
-  await userEvent.press(await screen.findByRole('radio', { name: `January ${year}` }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'January 2026' }));
 
   await waitFor(() =>
     expect(server.listRequests('get', '/photos').at(-1)?.query).toMatchObject({
       page: '1',
-      added_before: new Date(year, 1).toISOString(),
+      added_before: new Date(2026, 1).toISOString(),
     }),
   );
 });

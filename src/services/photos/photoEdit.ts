@@ -64,8 +64,9 @@ function subtractIds(items: { id: string }[], excludedItems: { id: string }[]): 
   return items.map(({ id }) => id).filter((id) => !excludedIds.has(id));
 }
 
-/** Names the parts of a save that failed: "Couldn’t save: location, groups." */
+/** Names the parts of a save that failed, and why. */
 export function describeFailures(failures: PhotoEditResult['failures']): string {
   const fields = new Set(failures.map(({ field }) => field));
-  return `Couldn’t save: ${[...fields].join(', ')}. Any other changes were saved.`;
+  const reasons = new Set(failures.map(({ message }) => message));
+  return `Couldn’t save: ${[...fields].join(', ')}. ${[...reasons].join(' ')} Any other changes were saved.`;
 }
