@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeData, StoredPhoto } from '../fake-server/data';
 import { buildAccount, buildPhoto, getOwnerFields } from '../fake-server/records';
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 
 export const OWNER = buildAccount();
@@ -19,10 +20,6 @@ export async function renderEditScreen(
   await screen.findByLabelText('Title');
   const listEdits = () => app.server.listRequests('patch', '/photos/{id}').map(({ body }) => body);
   return { ...app, photo, listEdits };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function changeField(label: string, text: string): Promise<void> {

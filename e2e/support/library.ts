@@ -4,11 +4,6 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true });
 }
 
-/** Screens below the current one stay in the document, hidden. */
-export function getVisibleTiles(page: Page): Locator {
-  return page.getByTestId('photo-tile').filter({ visible: true });
-}
-
 /** Opens an account from Home. */
 export async function openLibrary(
   page: Page,

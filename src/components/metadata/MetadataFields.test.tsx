@@ -4,10 +4,10 @@ import { buildAlbum, buildGroup, getOwnerFields } from '../../../dev/fake-server
 import {
   changeField,
   OWNER,
-  pressButton,
   renderEditScreen,
   saveChanges,
 } from '../../../dev/test-support/editScreen';
+import { pressButton } from '../../../dev/test-support/pressButton';
 
 describe('tags', () => {
   test('adding a tag keeps the spelling of the others', async () => {

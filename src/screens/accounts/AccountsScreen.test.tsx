@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
-import { pressButton, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
+import { renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
 import { queryKeys } from '../../services/api/queryKeys';
 
 const FIELD_NOTES = buildAccount();

@@ -5,10 +5,10 @@ import { defineRoute } from '../../../dev/fake-server/route';
 import {
   changeField,
   OWNER,
-  pressButton,
   renderEditScreen,
   saveChanges,
 } from '../../../dev/test-support/editScreen';
+import { pressButton } from '../../../dev/test-support/pressButton';
 
 test('the form is prefilled past the server’s cache', async () => {
   const { server } = await renderEditScreen({ caption: 'At dusk', privacy: 'family' });
