@@ -9,7 +9,6 @@ import { createQueryClient } from './api/queryClient';
 import { queryKeys } from './api/queryKeys';
 import { createOfflineServices } from './offline/createOfflineServices';
 import { createReachability } from './offline/reachability';
-import { createServerConnection } from './offline/serverConnection';
 import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
 import { createStackStore } from './stack/stackStore';
 import { createStackThumbnails } from './stack/stackThumbnails';
@@ -41,7 +40,6 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
   const stackThumbnails = createStackThumbnails({ ...device, stack, getImageRequest, getAccounts });
   const uploadQueue = createUploadService({
     ...device,
-    network: createServerConnection(device.network, reachability),
     api,
     apiUrl,
     accountStore,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useStackActions } from '../../hooks/stack/useStackActions';
 import { useIsInStack } from '../../hooks/stack/useStackItems';
@@ -17,11 +17,15 @@ export function AlbumActions({ album }: { album: Album }) {
   const { toggleInStack } = useStackActions();
   const [isSharing, setIsSharing] = useState(false);
   return (
-    <View className="px-4 pb-2">
-      <Text variant="secondary">
+    <View className="pb-2">
+      <Text variant="secondary" className="px-4">
         {joinSummary([album.count !== null && formatCount(album.count, 'photo'), album.ownerName])}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2 pt-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-4 pt-1"
+      >
         <SaveOfflineChip album={album} />
         <Chip
           icon={isInStack ? 'layers' : 'layers-outline'}
@@ -30,7 +34,7 @@ export function AlbumActions({ album }: { album: Album }) {
           onPress={() => toggleInStack(album)}
         />
         <Chip icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
-      </View>
+      </ScrollView>
       <ShareSheet item={album} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </View>
   );
