@@ -12,7 +12,7 @@ from lightstack.app import create_app
 from lightstack.config import Settings
 from lightstack.connectors.identity import Credentials
 from lightstack.extensions import db
-from tests.support.api_client import AccountClient
+from tests.support.api_client import AccountClient, read_json
 
 
 def load_credentials(app: Flask, account_id: str) -> tuple[bytes, Credentials]:
@@ -49,6 +49,16 @@ def test_old_key_is_not_needed_after_rotation(
 
     _, credentials = load_credentials(create_app_with_keys(settings, [new_key]), owner.id)
     assert credentials == expected_credentials
+
+
+def test_missing_key_gives_503_and_keeps_the_account(app: Flask, owner: AccountClient) -> None:
+    with app.app_context():
+        account = db.session.get_one(LinkedAccount, owner.id)
+        account.encrypted_credentials = Fernet(Fernet.generate_key()).encrypt(b"{}")
+        db.session.commit()
+
+    assert "TOKEN_ENCRYPTION_KEYS" in read_json(owner.get("/photos"), 503)["detail"]
+    assert owner.get_json("/accounts")["items"][0]["status"] == "active"
 
 
 def test_session_token_is_refused_after_the_secret_key_changes(
