@@ -7,20 +7,28 @@ import {
   type SimulatorControls,
 } from './simulators';
 
-type Fixtures = {
+export type TestOptions = { toleratedPageErrors: string[] };
+
+type Fixtures = TestOptions & {
   network: NetworkControls;
   /** Returns a simulator's controls. Flickr and every simulator named here are reset afterwards. */
   getSimulator: (service: SimulatedService) => SimulatorControls;
 };
 
 export const test = baseTest.extend<Fixtures>({
-  context: async ({ context }, use) => {
+  toleratedPageErrors: [[], { option: true }],
+
+  context: async ({ context, toleratedPageErrors }, use) => {
     const pageErrors: Error[] = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error()));
     await context.addInitScript((apiUrl) => (globalThis.previewApiUrl = apiUrl), API_URL);
     await use(context);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
-    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+    const errors = pageErrors.filter(({ message }) => !toleratedPageErrors.includes(message));
+    expect(
+      errors.map((error) => error.stack),
+      'uncaught errors in the page',
+    ).toEqual([]);
   },
 
   network: ({ context }, use) => use(createNetworkControls(context)),
