@@ -1,4 +1,4 @@
-import concurrently from 'concurrently';
+import { concurrently } from 'concurrently';
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';

@@ -8,7 +8,7 @@ import {
   buildPhotos,
   getOwnerFields,
 } from '../../../dev/fake-server/records';
-import { buildAlbumData } from '../../../dev/test-support/offline/offlineHarness';
+import { buildAlbumData, getSummary } from '../../../dev/test-support/offline/offlineHarness';
 import {
   getAlbumRoute,
   listImageUris,
@@ -46,6 +46,36 @@ describe('an album screen', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Saved for offline' })).toBeOnTheScreen();
+  });
+
+  test('keeps a late photo in the viewer when the connection returns', async () => {
+    const app = await renderApp({ data: buildAlbumData([buildPhotos(120)]) });
+    await saveAlbumInApp(app, album);
+    const source = { kind: 'album', accountId: null, albumId: album.id } as const;
+    const { server, services } = await relaunchOffline(app, {
+      name: 'Viewer',
+      params: { source, photoId: buildPhoto(100).id },
+    });
+    await screen.findByText('100 of 120');
+
+    await setConnection(app, WIFI);
+
+    await waitFor(() => expect(server.listRequests('get', '/albums/{id}/photos')).toHaveLength(2));
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    expect(screen.getByText('100 of 120')).toBeOnTheScreen();
+  });
+
+  test('updates its saved copy on pull-to-refresh', async () => {
+    const app = await renderApp({
+      route: getAlbumRoute(album),
+      data: buildAlbumData([buildPhotos(1)]),
+    });
+    await saveAlbumInApp(app, album);
+    app.server.data.photosByCollectionId[album.id] = buildPhotos(2);
+
+    await act(screen.getByTestId('photo-grid').props.refreshControl.props.onRefresh);
+
+    await waitFor(() => expect(getSummary(app.services, album)?.savedCount).toBe(2));
   });
 
   test('shows saved files while online too', async () => {

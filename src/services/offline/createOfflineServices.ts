@@ -8,7 +8,7 @@ import type { GetImageRequest } from '../api/imageRequest';
 import { queryKeys } from '../api/queryKeys';
 import type { StackStore } from '../stack/stackStore';
 import { getOfflineId } from './cacheEntry';
-import { createCacheIndex } from './cacheIndex';
+import { createCacheIndex, type CacheIndexState } from './cacheIndex';
 import { createCachePolicy } from './cachePolicy';
 import { listAlbumPhotos } from './listAlbumPhotos';
 import { listStackPhotos } from './listStackPhotos';
@@ -17,6 +17,7 @@ import { createManifests, STACK_MANIFEST_ID } from './manifests';
 import { createPhotoCache } from './photoCache';
 import { createPhotoFiles } from './photoFiles';
 import type { Reachability, ReachabilityState } from './reachability';
+import { SAVED_PHOTOS_KEY } from './readSavedPhotos';
 import { createSavedAlbums } from './savedAlbums';
 import { createStoredPages } from './storedPages';
 
@@ -62,6 +63,11 @@ export function createOfflineServices(dependencies: Dependencies) {
     });
   }
 
+  function handleIndexChange(state: CacheIndexState, previousState: CacheIndexState): void {
+    const hasLostEntries = state.entries.size < previousState.entries.size;
+    if (hasLostEntries) void queryClient.invalidateQueries({ queryKey: [SAVED_PHOTOS_KEY] });
+  }
+
   function updateSavedStack(): void {
     const manifest = manifests.getManifest(STACK_MANIFEST_ID);
     if (!manifest) return;
@@ -100,6 +106,7 @@ export function createOfflineServices(dependencies: Dependencies) {
     start(): () => void {
       const stopFunctions = [
         reachability.store.subscribe(handleReachabilityChange),
+        index.store.subscribe(handleIndexChange),
         stack.store.subscribe(updateSavedStack),
         accountStore.store.subscribe(updateSavedStack),
         accountStore.onAccountRemoved(deleteAccountData),

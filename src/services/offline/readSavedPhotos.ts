@@ -1,9 +1,11 @@
 import type { Photo } from '../../types/api';
+import { mergePages } from '../api/paging';
 import type { PhotoSource } from '../photos/photoSource';
 import { getOfflineId, type CacheEntries, type CacheEntry } from './cacheEntry';
 import type { OfflineServices } from './createOfflineServices';
 import { getManifestId } from './manifests';
 
+export const SAVED_PHOTOS_KEY = 'savedPhotos';
 export const RECENT_SOURCE = { kind: 'recent', accountId: null } as const;
 
 /** Returns the entries that no saved album holds, most recently viewed first. */
@@ -34,6 +36,11 @@ function listEntryIds({ index, manifests }: OfflineServices, source: PhotoSource
 }
 
 /** Reads the photos of `source` from the disk, for the sources whose order the disk knows. */
-export function readSavedPhotos(offline: OfflineServices, source: PhotoSource): Promise<Photo[]> {
-  return offline.photoCache.readPhotos(listEntryIds(offline, source));
+export async function readSavedPhotos(
+  offline: OfflineServices,
+  source: PhotoSource,
+): Promise<Photo[]> {
+  const items = await offline.photoCache.readPhotos(listEntryIds(offline, source));
+  // Two accounts can each hold a copy of one photo, and a list has each id once.
+  return mergePages([{ items, nextPageToken: null, totalCount: null }]);
 }

@@ -117,6 +117,17 @@ describe('a failure', () => {
     expect(getSummary(services, album)).toMatchObject({ status: 'failed', savedCount: 2 });
   });
 
+  test('that does not recur needs no action', async () => {
+    const { services, device } = await createOfflineHarness(buildAlbumData([buildPhotos(3)]));
+    jest
+      .spyOn(device.fileTransfer, 'handleDownload')
+      .mockRejectedValueOnce(new Error('The connection was reset.'));
+
+    await saveAlbum(services, album);
+
+    expect(getSummary(services, album)?.status).toBe('saved');
+  });
+
   test('of every download stops before it has tried the whole album', async () => {
     const { services, device } = await createOfflineHarness(buildAlbumData([buildPhotos(100)]));
     device.fileTransfer.handleDownload = () => Promise.reject(new Error('The status is 503.'));
