@@ -4,7 +4,8 @@ import structlog
 from celery import shared_task
 from kombu.exceptions import OperationalError
 
-from lightstack.accounts.service_calls import call_as_account, load_account
+from lightstack.accounts.service_calls import call_as_account
+from lightstack.accounts.snapshot import load_account
 from lightstack.connectors.errors import ConnectorError, ServiceUnavailableError
 from lightstack.connectors.storage import ChangePage, CursorExpiredError
 from lightstack.file_index import sync_state
