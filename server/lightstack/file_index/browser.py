@@ -39,7 +39,7 @@ class FileIndexBrowser:
         self, account: RemoteAccount, album_id: str, page: PageRequest
     ) -> Page[Photo]:
         state = _open_index(account, page)
-        file_count = queries.get_directory(account.account_id, album_id).file_count
+        file_count = queries.get_directory(account.account_id, album_id).directory.file_count
         photos = self._list_photos(account, album_id, page)
         return replace(photos, total_count=file_count, is_syncing=_is_syncing(state))
 

@@ -42,6 +42,9 @@ class IndexedFile(AccountRow, Base):
     indexed_at: Mapped[datetime]
 
 
+NEWEST_FIRST = (IndexedFile.modified_at.desc(), IndexedFile.remote_id.desc())
+
+
 class IndexedDirectory(AccountRow, Base):
     """`name` is None for the root, and for a directory whose content was reported before it."""
 
@@ -57,6 +60,8 @@ class IndexedDirectory(AccountRow, Base):
     path: Mapped[str | None] = mapped_column(OpaqueText)
     link: Mapped[str | None]
     is_removed: Mapped[bool] = mapped_column(default=False)
+    file_count: Mapped[int] = mapped_column(server_default="0")
+    newest_file_id: Mapped[str | None] = mapped_column(OpaqueText)
     indexed_at: Mapped[datetime]
 
 

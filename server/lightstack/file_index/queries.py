@@ -3,26 +3,20 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import Select, exists, func, select, tuple_, update
+from sqlalchemy import func, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from lightstack.connectors.errors import NotFoundError
 from lightstack.connectors.storage import RemoteFile
 from lightstack.connectors.values import parse_coordinates
-from lightstack.file_index.models import IndexedDirectory, IndexedFile
+from lightstack.file_index.models import NEWEST_FIRST, IndexedDirectory, IndexedFile
 from lightstack.file_index.page_tokens import SortKey
 from lightstack.file_index.session import open_transaction
-
-_NEWEST_FIRST = (IndexedFile.modified_at.desc(), IndexedFile.remote_id.desc())
-_IS_IN_DIRECTORY = (IndexedFile.account_id == IndexedDirectory.account_id) & (
-    IndexedFile.directory_id == IndexedDirectory.remote_id
-)
 
 
 @dataclass(frozen=True)
 class DirectorySummary:
     directory: IndexedDirectory
-    file_count: int
     newest_file: RemoteFile | None
 
 
@@ -43,14 +37,14 @@ def list_files(
     if after is not None:
         statement = statement.where(tuple_(IndexedFile.modified_at, IndexedFile.remote_id) < after)
     with open_transaction() as session:
-        rows = session.scalars(statement.order_by(*_NEWEST_FIRST).limit(limit)).all()
+        rows = session.scalars(statement.order_by(*NEWEST_FIRST).limit(limit)).all()
     return [_convert_row(row) for row in rows]
 
 
 def get_directory(account_id: str, remote_id: str) -> DirectorySummary:
     statement = select(IndexedDirectory).filter_by(account_id=account_id, remote_id=remote_id)
     with open_transaction() as session:
-        summaries = _summarise_directories(session, statement)
+        summaries = _summarise_directories(session, account_id, session.scalars(statement).all())
     if not summaries:
         raise NotFoundError(detail="The directory is not in the account's index")
     return summaries[0]
@@ -58,18 +52,14 @@ def get_directory(account_id: str, remote_id: str) -> DirectorySummary:
 
 def list_directories(
     account_id: str, offset: int, limit: int
-) -> tuple[Sequence[DirectorySummary], int]:
+) -> tuple[list[DirectorySummary], int]:
     """Return a page of the directories that directly hold a photo, by name, and their count."""
-    statement = (
-        select(IndexedDirectory)
-        .filter_by(account_id=account_id)
-        .where(exists().where(_IS_IN_DIRECTORY).correlate(IndexedDirectory))
-    )
+    is_listed = (IndexedDirectory.account_id == account_id) & (IndexedDirectory.file_count > 0)
     order = (func.lower(IndexedDirectory.name).nulls_first(), IndexedDirectory.remote_id)
+    page = select(IndexedDirectory).where(is_listed).order_by(*order).offset(offset).limit(limit)
     with open_transaction() as session:
-        count = session.execute(select(func.count()).select_from(statement.subquery())).scalar_one()
-        page = statement.order_by(*order).offset(offset).limit(limit)
-        return _summarise_directories(session, page), count
+        count = session.execute(select(func.count()).where(is_listed)).scalar_one()
+        return _summarise_directories(session, account_id, session.scalars(page).all()), count
 
 
 def save_content_values(account_id: str, file: RemoteFile) -> None:
@@ -90,23 +80,14 @@ def save_content_values(account_id: str, file: RemoteFile) -> None:
 
 
 def _summarise_directories(
-    session: Session, statement: Select[IndexedDirectory]
+    session: Session, account_id: str, directories: Sequence[IndexedDirectory]
 ) -> list[DirectorySummary]:
-    file_count = select(func.count()).where(_IS_IN_DIRECTORY).correlate(IndexedDirectory)
-    newest_id = select(IndexedFile.remote_id).where(_IS_IN_DIRECTORY).correlate(IndexedDirectory)
-    newest_id = newest_id.order_by(*_NEWEST_FIRST).limit(1)
-    rows = session.execute(
-        statement.add_columns(file_count.scalar_subquery(), newest_id.scalar_subquery())
-    ).all()
-    cover_keys = [(directory.account_id, cover_id) for directory, _, cover_id in rows if cover_id]
-    is_cover = tuple_(IndexedFile.account_id, IndexedFile.remote_id).in_(cover_keys)
-    covers = {
-        row.remote_id: _convert_row(row)
-        for row in session.scalars(select(IndexedFile).where(is_cover))
-    }
+    file_ids = [directory.newest_file_id for directory in directories]
+    statement = select(IndexedFile).filter_by(account_id=account_id)
+    rows = session.scalars(statement.where(IndexedFile.remote_id.in_(file_ids)))
+    files = {row.directory_id: _convert_row(row) for row in rows}
     return [
-        DirectorySummary(directory, count, covers.get(cover_id))
-        for directory, count, cover_id in rows
+        DirectorySummary(directory, files.get(directory.remote_id)) for directory in directories
     ]
 
 

@@ -51,7 +51,7 @@ def create_album(info: ServiceInfo, account: RemoteAccount, summary: DirectorySu
         title=summary.directory.name or info.name,
         owner_remote_id=account.remote_user_id,
         owner_name=account.display_name,
-        count=summary.file_count,
+        count=summary.directory.file_count,
         cover_url=create_photo(info, account, cover).thumb_url if cover else None,
         link=summary.directory.link,
         privacy="private",

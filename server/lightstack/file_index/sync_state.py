@@ -4,12 +4,12 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from lightstack.connectors.errors import ConnectorError, RateLimitedError
-from lightstack.connectors.storage import Change, ChangePage
+from lightstack.connectors.storage import Change, ChangePage, CursorExpiredError
 from lightstack.database import get_current_time
 from lightstack.file_index.models import SyncState
 from lightstack.file_index.session import open_transaction
@@ -19,6 +19,7 @@ TASK_LEASE = timedelta(minutes=2)
 FEED_INTERVAL = timedelta(minutes=1)
 FULL_SCAN_INTERVAL = timedelta(minutes=10)
 FAILURE_DELAY = timedelta(seconds=5)
+MIN_ANALYSED_FILE_COUNT = 500
 
 
 def load_state(account_id: str) -> SyncState | None:
@@ -60,7 +61,8 @@ def store_page(account_id: str, task_key: str, page: ChangePage) -> str | None:
         state.cursor = page.cursor
         if not page.has_more:
             _complete_sync(state, writer)
-        state.photo_count = writer.count_files()
+        previous_count, state.photo_count = state.photo_count, writer.update_summaries()
+        _update_statistics(session, previous_count, state.photo_count)
         return _schedule_task(state) if page.has_more else None
 
 
@@ -70,14 +72,16 @@ def store_changes(account_id: str, changes: Sequence[Change]) -> None:
         state = _lock_state(session, account_id)
         writer = IndexWriter(session, account_id)
         writer.apply_changes(changes)
-        state.photo_count = writer.count_files()
+        state.photo_count = writer.update_summaries()
 
 
 def record_failure(account_id: str, task_key: str, error: ConnectorError) -> None:
-    """The cursor is kept, so the next sync resumes at the page that failed."""
+    """Unless the cursor has expired, the next sync resumes at the page that failed."""
     with open_transaction() as session:
         if state := _lock_claimed_state(session, account_id, task_key):
             state.task_key = None
+            if isinstance(error, CursorExpiredError):
+                state.cursor = None
             state.failure_message = error.message
             state.next_sync_at = get_current_time() + FAILURE_DELAY
             if isinstance(error, RateLimitedError):
@@ -95,6 +99,17 @@ def _complete_sync(state: SyncState, writer: IndexWriter) -> None:
     state.completed_at = get_current_time()
     interval = FULL_SCAN_INTERVAL if state.cursor is None else FEED_INTERVAL
     state.next_sync_at = state.completed_at + interval
+
+
+def _update_statistics(session: Session, previous_count: int, file_count: int) -> None:
+    """Analyse each time a library passes a power of two, without waiting for autovacuum.
+
+    The planner takes an account that its statistics lack for one row, and then scans all of
+    that account's rows for each lookup, which makes a first sync quadratic.
+    """
+    has_doubled = file_count.bit_length() > previous_count.bit_length()
+    if has_doubled and file_count >= MIN_ANALYSED_FILE_COUNT:
+        session.execute(text("ANALYZE (SKIP_LOCKED) indexed_files, indexed_directories"))
 
 
 def _schedule_task(state: SyncState) -> str:

@@ -37,7 +37,9 @@ def sync_page(account_id: str, task_key: str) -> None:
     try:
         page = call_as_account(account, lambda remote: connector.list_changes(remote, state.cursor))
     except ConnectorError as error:
-        if not isinstance(error, CursorExpiredError) or state.cursor is None:
+        # A scan that restarted itself would loop forever if the service refused every cursor.
+        is_scanning = state.scan_started_at is not None
+        if not isinstance(error, CursorExpiredError) or is_scanning:
             logger.warning("sync_failed", service=account.service, detail=error.detail)
             sync_state.record_failure(account_id, task_key, error)
             return

@@ -6,7 +6,7 @@ from itertools import groupby
 
 from sqlalchemy import ColumnElement, case, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from lightstack.connectors.storage import (
     Change,
@@ -17,7 +17,7 @@ from lightstack.connectors.storage import (
     RemovedPath,
     get_image_mime_type,
 )
-from lightstack.file_index.models import IndexedDirectory, IndexedFile
+from lightstack.file_index.models import NEWEST_FIRST, IndexedDirectory, IndexedFile
 
 _KEY_COLUMNS = ("account_id", "remote_id")
 _FILE_COLUMNS = ("directory_id", "name", "version", "modified_at", "path", "link", "indexed_at")
@@ -29,6 +29,7 @@ class IndexWriter:
     def __init__(self, session: Session, account_id: str) -> None:
         self._connection = session.connection()
         self._account_id = account_id
+        self._changed_directory_ids: set[str] = set()
 
     def apply_changes(self, changes: Sequence[Change]) -> None:
         # Only a path removal depends on the order; between two, each id's last change decides.
@@ -52,8 +53,8 @@ class IndexWriter:
             self._write_files(files)
 
     def delete_unseen_entries(self, scan_started_at: datetime) -> None:
-        for model in (IndexedFile, IndexedDirectory):
-            self._delete_rows(model, model.indexed_at < scan_started_at)
+        self._delete_files(IndexedFile.indexed_at < scan_started_at)
+        self._delete_directories(IndexedDirectory.indexed_at < scan_started_at)
 
     def delete_removed_directories(self) -> None:
         """Runs when a sync ends, since a later page can still move content out of them."""
@@ -61,19 +62,41 @@ class IndexWriter:
         removed = own_ids.where(IndexedDirectory.is_removed).cte(recursive=True)
         removed = removed.union(own_ids.where(IndexedDirectory.parent_id == removed.c.remote_id))
         removed_ids = select(removed.c.remote_id)
-        self._delete_rows(IndexedFile, IndexedFile.directory_id.in_(removed_ids))
-        self._delete_rows(IndexedDirectory, IndexedDirectory.remote_id.in_(removed_ids))
+        self._delete_files(IndexedFile.directory_id.in_(removed_ids))
+        self._delete_directories(IndexedDirectory.remote_id.in_(removed_ids))
 
-    def count_files(self) -> int:
-        statement = select(func.count()).where(IndexedFile.account_id == self._account_id)
-        return self._connection.execute(statement).scalar_one()
+    def update_summaries(self) -> int:
+        """Recount the directories that this writer changed, and return the account's file count."""
+        own_files = select(IndexedFile.remote_id).where(
+            IndexedFile.account_id == self._account_id,
+            IndexedFile.directory_id == IndexedDirectory.remote_id,
+        )
+        is_own = IndexedDirectory.account_id == self._account_id
+        self._connection.execute(
+            update(IndexedDirectory)
+            .where(is_own, IndexedDirectory.remote_id.in_(self._changed_directory_ids))
+            .values(
+                file_count=own_files.with_only_columns(func.count()).scalar_subquery(),
+                newest_file_id=own_files.order_by(*NEWEST_FIRST).limit(1).scalar_subquery(),
+            )
+        )
+        total = select(func.sum(IndexedDirectory.file_count)).where(is_own)
+        return self._connection.scalar(total) or 0
 
     def _write_files(self, files: dict[str, RemoteFile | None]) -> None:
         if removed_ids := [remote_id for remote_id, file in files.items() if file is None]:
-            self._delete_rows(IndexedFile, IndexedFile.remote_id.in_(removed_ids))
+            self._delete_files(IndexedFile.remote_id.in_(removed_ids))
         if present_files := [file for file in files.values() if file]:
-            self._ensure_directories({file.directory_id for file in present_files})
+            directory_ids = {file.directory_id for file in present_files}
+            self._ensure_directories(directory_ids)
+            self._changed_directory_ids |= directory_ids | self._get_directory_ids(present_files)
             self._upsert_files(present_files)
+
+    def _get_directory_ids(self, files: list[RemoteFile]) -> set[str]:
+        """Return the directories in which the index has `files` before they move."""
+        statement = select(IndexedFile.directory_id).filter_by(account_id=self._account_id)
+        is_listed = IndexedFile.remote_id.in_([file.remote_id for file in files])
+        return set(self._connection.scalars(statement.where(is_listed)))
 
     def _upsert_files(self, files: list[RemoteFile]) -> None:
         statement = insert(IndexedFile).values(account_id=self._account_id, indexed_at=func.now())
@@ -110,17 +133,23 @@ class IndexWriter:
         self._connection.execute(upsert, rows)
 
     def _delete_path(self, path: str) -> None:
-        for model in (IndexedFile, IndexedDirectory):
-            # "0" is the character after "/", so the range holds exactly the descendants.
-            is_descendant = (model.path >= f"{path}/") & (model.path < f"{path}0")
-            self._delete_rows(model, (model.path == path) | is_descendant)
+        self._delete_files(_is_at_or_below(IndexedFile.path, path))
+        self._delete_directories(_is_at_or_below(IndexedDirectory.path, path))
 
-    def _delete_rows(
-        self, model: type[IndexedFile] | type[IndexedDirectory], condition: ColumnElement[bool]
-    ) -> None:
-        self._connection.execute(
-            delete(model).where(model.account_id == self._account_id, condition)
-        )
+    def _delete_files(self, condition: ColumnElement[bool]) -> None:
+        statement = delete(IndexedFile).filter_by(account_id=self._account_id).where(condition)
+        deleted = statement.returning(IndexedFile.directory_id).cte()
+        directory_ids = self._connection.scalars(select(deleted.c.directory_id).distinct())
+        self._changed_directory_ids.update(directory_ids)
+
+    def _delete_directories(self, condition: ColumnElement[bool]) -> None:
+        statement = delete(IndexedDirectory).filter_by(account_id=self._account_id)
+        self._connection.execute(statement.where(condition))
+
+
+def _is_at_or_below(column: InstrumentedAttribute[str | None], path: str) -> ColumnElement[bool]:
+    # "0" is the character after "/", so the range holds exactly the descendants.
+    return (column == path) | ((column >= f"{path}/") & (column < f"{path}0"))
 
 
 def _format_file_row(file: RemoteFile) -> dict[str, object]:

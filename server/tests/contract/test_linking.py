@@ -1,17 +1,24 @@
 from collections.abc import Callable
+from typing import get_args
 
 from flask.testing import FlaskClient
 
 from dev.simulators.control import Fault
 from dev.simulators.control_client import ControlClient
 from dev.simulators.logins import SECONDARY_LOGIN_ID
+from lightstack.connectors.capabilities import Service
+from lightstack.connectors.catalog import CONNECTOR_FACTORIES
 from lightstack.connectors.oauth2 import TokenRefresher
 from lightstack.connectors.protocols import GrantRevoker
-from tests.contract.services import every_service, refreshing_services, select_services
+from tests.contract.services import CONNECTORS, every_service, refreshing_services, select_services
 from tests.support.api_client import follow_callback, read_json, start_sign_in
 from tests.support.libraries import Library, OpenLibrary
 
 revoking_services = select_services(lambda connector: isinstance(connector, GrantRevoker))
+
+
+def test_the_suite_covers_every_service_that_production_offers() -> None:
+    assert set(CONNECTORS) == set(CONNECTOR_FACTORIES) == set(get_args(Service))
 
 
 @every_service

@@ -106,7 +106,17 @@ def test_a_failed_sync_resumes_at_its_cursor(half_synced_library: Library) -> No
     assert half_synced_library.control.get_call_count("list_folder") == 1
 
 
-def test_a_rate_limit_holds_off_even_a_refresh(half_synced_library: Library) -> None:
+def test_a_cursor_that_expires_during_a_scan_restarts_it_on_the_next_request(
+    half_synced_library: Library,
+) -> None:
+    half_synced_library.files.expire_cursors()
+    run_queued_tasks(half_synced_library.app)
+    assert half_synced_library.control.get_call_count("list_folder") == 1
+
+    assert read_json(half_synced_library.refresh())["totalCount"] == FILE_COUNT
+
+
+def test_a_rate_limit_delays_even_a_refresh(half_synced_library: Library) -> None:
     half_synced_library.control.add_fault(Fault(kind="rate_limit", retry_after_seconds=300))
     run_queued_tasks(half_synced_library.app)
     half_synced_library.control.clear_call_counts()

@@ -1,4 +1,4 @@
-"""Plays the worker: runs the tasks that wait in the in-memory broker, one at a time."""
+"""Runs the tasks that wait in the in-memory broker, one at a time."""
 
 from queue import Empty
 
