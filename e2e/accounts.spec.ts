@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getPhotoTiles } from './support/browsing';
+import { getPhotoTiles, openTab } from './support/browsing';
 import { expect, test } from './support/fixtures';
 import { getButton, openLibrary } from './support/library';
 import { getServiceRow, linkAccount, openAddAccount, signIn } from './support/linkAccount';
@@ -12,7 +12,8 @@ function listStoredTokens(page: Page): Promise<string[]> {
 }
 
 async function signOut(page: Page, loginName: string): Promise<void> {
-  await getButton(page, 'Manage accounts').click();
+  await openTab(page, 'Settings');
+  await getButton(page, /^Accounts/).click();
   await getButton(page, `Sign out of ${loginName}, Flickr`).click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
 }

@@ -66,8 +66,11 @@ test('a new title makes one write to Flickr and shows in the grid', async ({
   await page.getByRole('textbox', { name: 'Title' }).fill('Größe 東京 📷');
   await saveChanges(page);
 
-  const methods = Object.keys(await getSimulator('flickr').getCallCounts());
-  expect(methods.filter((method) => !method.includes('.get'))).toEqual(['flickr.photos.setMeta']);
+  const operations = Object.keys(await getSimulator('flickr').getCallCounts());
+  const writeMethods = operations.filter(
+    (name) => name.startsWith('flickr.') && !name.includes('.get'),
+  );
+  expect(writeMethods).toEqual(['flickr.photos.setMeta']);
   await getButton(page, 'Close').click();
   await expect(getPhotoTiles(page).first()).toHaveAccessibleName('Größe 東京 📷');
 });
