@@ -34,7 +34,7 @@ export function AlbumsTab({ accountId }: { accountId: string }) {
   return (
     <View className="flex-1">
       {pagedList.items.length > 0 && (
-        <View className="max-w-form px-4 pb-1 pt-3">
+        <View className="px-4 pb-1 pt-3">
           <SearchField
             label="Filter albums by name"
             value={filterText}
