@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { PhotoSource } from '../../src/services/photos/photoSource';
@@ -23,10 +23,6 @@ export async function renderViewer(options: RenderViewerOptions = {}): Promise<R
 
 export function getPager() {
   return screen.getByRole('slider');
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Does what a screen reader's swipe up or down does on the photo. */

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { StoredPhoto } from '../../../dev/fake-server/data';
 import { buildAccount, buildPhoto } from '../../../dev/fake-server/records';
-import { pressButton, renderViewer } from '../../../dev/test-support/viewer';
+import { pressButton } from '../../../dev/test-support/pressButton';
+import { renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
 const LINK = 'https://photos.test/photos/photo-1';

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 /** How far the scrim fades out beyond its bar. */
 const SCRIM_FADE_HEIGHT = 48;
 /** Hexadecimal alpha at which white text keeps its contrast over a white photo. */
-const SCRIM_ALPHA = 'B3';
+const SCRIM_ALPHA = '99';
 
 type OverlayBarProps = {
   edge: 'top' | 'bottom';
@@ -30,9 +30,7 @@ export function OverlayBar({
   children,
 }: OverlayBarProps) {
   const insets = useSafeAreaInsets();
-  const { black } = useThemeColors();
   const isTop = edge === 'top';
-  const [opaque, clear] = [`${black}${SCRIM_ALPHA}`, `${black}00`];
 
   return (
     <View
@@ -45,14 +43,25 @@ export function OverlayBar({
         paddingRight: hasRightInset ? insets.right : 0,
       }}
     >
-      {hasScrim && (
-        <LinearGradient
-          pointerEvents="none"
-          colors={isTop ? [opaque, clear] : [clear, opaque, opaque]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {hasScrim && <Scrim edge={edge} />}
       {children}
+    </View>
+  );
+}
+
+function Scrim({ edge }: Pick<OverlayBarProps, 'edge'>) {
+  const { black } = useThemeColors();
+  const [dark, clear] = [`${black}${SCRIM_ALPHA}`, `${black}00`];
+  return (
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      {edge === 'top' ? (
+        <LinearGradient colors={[dark, clear]} style={{ flex: 1 }} />
+      ) : (
+        <>
+          <LinearGradient colors={[clear, dark]} style={{ height: SCRIM_FADE_HEIGHT }} />
+          <View className="flex-1" style={{ backgroundColor: dark }} />
+        </>
+      )}
     </View>
   );
 }

@@ -7,7 +7,8 @@ import {
   buildPhotos,
   getOwnerFields,
 } from '../../../dev/fake-server/records';
-import { getPager, pressButton, renderViewer } from '../../../dev/test-support/viewer';
+import { pressButton } from '../../../dev/test-support/pressButton';
+import { getPager, renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
 const ownPhotos = buildPhotos(2, getOwnerFields(account));

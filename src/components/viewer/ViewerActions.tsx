@@ -99,7 +99,7 @@ function Action({
       aria-label={label}
       aria-expanded={isExpanded}
       onPress={unavailableReason ? () => showToast(unavailableReason) : onPress}
-      className={`min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60 ${unavailableReason ? 'opacity-50' : ''}`}
+      className={`min-h-14 flex-1 items-center gap-0.5 pt-2 active:opacity-60 ${unavailableReason ? 'opacity-50' : ''}`}
     >
       <Icon name={icon} size={24} color={color} />
       <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} className="text-center">

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildAccount, buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import type { RenderedApp } from '../../../dev/test-support/renderApp';
-import { adjustPager, pressButton, renderViewer } from '../../../dev/test-support/viewer';
+import { adjustPager, renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
 

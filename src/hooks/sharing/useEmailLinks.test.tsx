@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
-import { pressButton } from '../../../dev/test-support/viewer';
 import { formatLinkList } from '../../services/sharing/shareUrls';
 import type { Photo } from '../../types/api';
 

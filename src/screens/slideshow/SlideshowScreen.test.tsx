@@ -3,8 +3,8 @@ import { Image, type ImageRef } from 'expo-image';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
-import { pressButton } from '../../../dev/test-support/viewer';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

@@ -3,14 +3,9 @@ import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from '../../../dev/test-support/renderApp';
-import {
-  adjustPager,
-  dragPager,
-  getPager,
-  pressButton,
-  renderViewer,
-} from '../../../dev/test-support/viewer';
+import { adjustPager, dragPager, getPager, renderViewer } from '../../../dev/test-support/viewer';
 
 const EXPLORE = { kind: 'explore', accountId: null } as const;
 

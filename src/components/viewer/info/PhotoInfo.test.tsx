@@ -2,7 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { StoredPhoto } from '../../../../dev/fake-server/data';
 import { buildPhoto } from '../../../../dev/fake-server/records';
-import { dragPager, pressButton, renderViewer } from '../../../../dev/test-support/viewer';
+import { pressButton } from '../../../../dev/test-support/pressButton';
+import { dragPager, renderViewer } from '../../../../dev/test-support/viewer';
 
 const PHOTO: StoredPhoto = {
   ...buildPhoto(1),
