@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 /** How far the scrim fades out beyond its bar. */
 const SCRIM_FADE_HEIGHT = 48;
 /** Hexadecimal alpha at which white text keeps its contrast over a white photo. */
-const SCRIM_ALPHA = '99';
+const SCRIM_ALPHA = 'B3';
 
 type OverlayBarProps = {
   edge: 'top' | 'bottom';

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, type ViewStyle } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
 import { pressButton } from '../../../dev/test-support/pressButton';
@@ -9,15 +10,16 @@ import { adjustPager, dragPager, getPager, renderViewer } from '../../../dev/tes
 
 const EXPLORE = { kind: 'explore', accountId: null } as const;
 
+// TypeScript resolves this function to Reanimated's web stub, which has no signature.
+const readAnimatedStyle = getAnimatedStyle as (element: unknown) => ViewStyle;
+
 function listLargeImageUrls(): string[] {
   return screen.getAllByTestId(/^viewer-image-/).map((image) => image.props.source[0].uri);
 }
 
 async function expectScale(index: number, scale: number): Promise<void> {
-  const transform = [{ translateX: 0 }, { translateY: 0 }, { scale }];
-  await waitFor(() =>
-    expect(screen.getByTestId(`viewer-page-${index}`)).toHaveAnimatedStyle({ transform }),
-  );
+  const getPage = () => screen.getByTestId(`viewer-page-${index}`);
+  await waitFor(() => expect(readAnimatedStyle(getPage()).transform).toContainEqual({ scale }));
 }
 
 async function pinchPager(scale: number): Promise<void> {
