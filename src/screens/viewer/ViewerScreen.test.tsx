@@ -11,7 +11,7 @@ import { adjustPager, dragPager, getPager, renderViewer } from '../../../dev/tes
 const EXPLORE = { kind: 'explore', accountId: null } as const;
 
 // TypeScript resolves this function to Reanimated's web stub, which has no signature.
-const readAnimatedStyle = getAnimatedStyle as (element: unknown) => ViewStyle;
+const readAnimatedStyle = getAnimatedStyle as unknown as (element: unknown) => ViewStyle;
 
 function listLargeImageUrls(): string[] {
   return screen.getAllByTestId(/^viewer-image-/).map((image) => image.props.source[0].uri);
@@ -123,7 +123,8 @@ test('offers a retry when the large image fails', async () => {
 
   await pressButton('Try again');
 
-  expect(listLargeImageUrls()).toContain(buildPhoto(1).largeUrl);
+  expect(screen.getByTestId('viewer-image-0')).toBeOnTheScreen();
+  expect(screen.queryByText('The full-size photo didn’t load.')).not.toBeOnTheScreen();
 });
 
 test('offers a retry when the list fails', async () => {
