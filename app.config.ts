@@ -33,6 +33,10 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
   android: {
     package: APPLICATION_ID,
+    // Saved photos and queued originals are private, and a restored device has no session tokens.
+    allowBackup: false,
+    // The project template requests it; only the debug manifest needs it.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -74,6 +78,8 @@ const config: ExpoConfig = {
           'Lightstack uses your position to search near you and to place photos that you take in the app.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // The system does not purge the document directory, and iOS file sharing hides dot-prefixed names.
+// modules/backup-exclusion has the same name.
 const ROOT_DIRECTORY_NAME = '.lightstack';
 
 export function resolveFile(path: string): File {
