@@ -34,6 +34,8 @@ function NativeMapView({ pin, radiusKm, onPinChange }: MapViewProps) {
       style={StyleSheet.absoluteFill}
       initialRegion={{ latitude, longitude, latitudeDelta, longitudeDelta }}
       pointerEvents={isInteractive ? 'auto' : 'none'}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}

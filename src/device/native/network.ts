@@ -1,8 +1,17 @@
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { ConnectionState, Network } from '../network';
 
-// `isInternetReachable` is ignored: it is false on a local network that does reach the server.
+// By default NetInfo polls a Google URL on iOS to compute `isInternetReachable`. The app ignores that
+// flag, which is false on a local network that does reach the server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// iOS delivers no connection change to an app in the background.
+AppState.addEventListener('change', (state) => {
+  if (state === 'active') void NetInfo.refresh();
+});
+
 function toConnectionState({ isConnected, type }: NetInfoState): ConnectionState {
   return {
     isConnected: isConnected !== false,

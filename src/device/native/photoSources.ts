@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import type {
   BrowsableLibrary,
   PhotoSources,
+  PickedFile,
   PickResult,
   SystemLibraryPicker,
 } from '../photoSources';
@@ -25,6 +26,15 @@ function toPickResult({ assets }: ImagePicker.ImagePickerResult): PickResult {
     return { uri, name: fileName ?? file.name, byteCount: file.size, isTemporary: true };
   });
   return { status: 'picked', files };
+}
+
+/**
+ * iOS returns a copy. Android returns the document itself, whose `name` is the end of its document
+ * id and can start with the provider's root, as in "1A2B-3C4D:IMG_0001.JPG" or "image:1042".
+ */
+function toPickedDocument({ uri, name, size }: File): PickedFile {
+  if (Platform.OS === 'ios') return { uri, name, byteCount: size, isTemporary: true };
+  return { uri, name: name.slice(name.indexOf(':') + 1), byteCount: size, isTemporary: false };
 }
 
 // The iOS picker runs outside the app and needs no permission.
@@ -78,16 +88,8 @@ export const nativePhotoSources: PhotoSources = {
   },
 
   async pickFiles() {
-    const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: 'image/*' });
-    // iOS returns copies; Android returns the documents themselves.
-    const isTemporary = Platform.OS === 'ios';
-    const files = (result ?? []).map(({ uri, name, size }) => ({
-      uri,
-      name,
-      byteCount: size,
-      isTemporary,
-    }));
-    return { status: 'picked', files };
+    const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: ['image/*'] });
+    return { status: 'picked', files: (result ?? []).map(toPickedDocument) };
   },
 
   async deleteTemporaryFile(uri) {

@@ -1,10 +1,11 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { SharingAdapter } from '../sharing';
 
 const IS_WRITE_ONLY = true;
+const ANDROID_11_API_LEVEL = 30;
 
 export const nativeSharing: SharingAdapter = {
   // expo-sharing takes local files only, and Android drops the `url` field of Share.share.
@@ -13,6 +14,8 @@ export const nativeSharing: SharingAdapter = {
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
   async requestSavePermission() {
+    // From Android 11 saving needs no permission, and the request would ask to read the library.
+    if (Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL) return true;
     return (await requestPermissionsAsync(IS_WRITE_ONLY)).granted;
   },
   async saveToLibrary(uri) {
