@@ -2,7 +2,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
-import { API_URL } from './src/config/api';
+import { getApiUrl } from './src/config/api';
 import { nativeAdapters } from './src/device/native';
 
-registerRootComponent(() => createElement(App, { adapters: nativeAdapters, apiUrl: API_URL }));
+const apiUrl = getApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__);
+
+registerRootComponent(() => createElement(App, { adapters: nativeAdapters, apiUrl }));
