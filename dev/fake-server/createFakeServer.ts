@@ -37,6 +37,7 @@ export function createFakeServer(initialData: Partial<FakeData> = {}) {
   const data: FakeData = { ...createDefaultData(), ...initialData };
   const routes: Route[] = [...browsingRoutes, ...editingRoutes, ...accountRoutes];
   const requests: LoggedRequest[] = [];
+  const shutdown = new AbortController();
   let faults: Fault[] = [];
 
   function takeFault({ method, path }: LoggedRequest): Fault | undefined {
@@ -54,7 +55,7 @@ export function createFakeServer(initialData: Partial<FakeData> = {}) {
     requests.push(loggedRequest);
     try {
       const fault = takeFault(loggedRequest);
-      if (fault) return await applyFault(fault, request.signal);
+      if (fault) return await applyFault(fault, [request.signal, shutdown.signal]);
       const account = authenticateRequest(data, loggedRequest);
       const body = await route.handle({ ...loggedRequest, data, account });
       return body === undefined ? new Response(null, { status: 204 }) : Response.json(body);
@@ -74,6 +75,8 @@ export function createFakeServer(initialData: Partial<FakeData> = {}) {
     addRoutes: (...addedRoutes: Route[]) => void routes.unshift(...addedRoutes),
     addFault: (fault: Fault) => void faults.push({ ...fault }),
     clearFaults: () => void (faults = []),
+    /** Rejects the stalled requests, whose timeouts would otherwise outlive the test. */
+    close: () => shutdown.abort(),
     /** The account's requests get a 401 until it signs in again. */
     expireAccount(accountId: string): void {
       const expiredAccount: Account = {
@@ -119,13 +122,16 @@ function authenticateRequest(data: FakeData, { path, query, headers }: LoggedReq
   return account;
 }
 
-async function applyFault(fault: Fault, signal: AbortSignal): Promise<Response> {
+async function applyFault(fault: Fault, signals: AbortSignal[]): Promise<Response> {
   switch (fault.kind) {
     case 'unreachable':
       throw new TypeError('Network request failed');
     case 'stall':
       return new Promise((_resolve, reject) =>
-        signal.addEventListener('abort', () => reject(signal.reason)),
+        signals.forEach((signal) => {
+          signal.throwIfAborted();
+          signal.addEventListener('abort', () => reject(signal.reason));
+        }),
       );
     case 'html':
       return new Response('<html><body>Gateway</body></html>', { status: fault.status });

@@ -9,11 +9,16 @@ import { getSessionToken, type FakeData } from '../fake-server/data';
 /** What outlives a launch of the app: the server, and the device with its storage. */
 export type TestEnvironment = { server: FakeServer; device: FakeDevice };
 
+const openServers: FakeServer[] = [];
+
+afterEach(() => openServers.splice(0).forEach((server) => server.close()));
+
 /** The accounts in `data` are linked on the device too, and the first one is active. */
 export async function createTestEnvironment(
   data: Partial<FakeData> = {},
 ): Promise<TestEnvironment> {
   const server = createFakeServer(data);
+  openServers.push(server);
   const device = createFakeDevice(server.fetch);
   if (data.accounts?.length) {
     await storeAccounts(device, data.accounts);
