@@ -1,6 +1,7 @@
 """One JSON object per log line. Query strings, headers and bodies are never logged."""
 
 import logging
+import sys
 import time
 
 import structlog
@@ -14,23 +15,22 @@ SECRET_LOGGING_LIBRARIES = ("httpx2", "httpcore2", "authlib", "oauthlib", "werkz
 
 def configure_logging(level: int = logging.INFO) -> None:
     shared_processors: list[structlog.typing.Processor] = [
-        structlog.stdlib.add_log_level,
-        structlog.stdlib.add_logger_name,
+        structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
     ]
+    renderer = structlog.processors.JSONRenderer()
+    # Our own lines bypass `logging`, which costs more than rendering them. Libraries' use it.
     structlog.configure(
-        processors=[
-            structlog.stdlib.filter_by_level,
-            *shared_processors,
-            structlog.stdlib.ProcessorFormatter.wrap_for_formatter,
-        ],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*shared_processors, renderer],
+        wrapper_class=structlog.make_filtering_bound_logger(level),
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
     )
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            processor=structlog.processors.JSONRenderer(), foreign_pre_chain=shared_processors
+            processor=renderer,
+            foreign_pre_chain=[structlog.stdlib.add_logger_name, *shared_processors],
         )
     )
     logging.basicConfig(handlers=[handler], level=level)

@@ -4,7 +4,6 @@ import math
 import time
 
 from limits import RateLimitItem, RateLimitItemPerHour
-from limits.storage import storage_from_string
 from limits.strategies import MovingWindowRateLimiter
 
 from lightstack.backends import Backends
@@ -16,10 +15,7 @@ class HourlyQuota:
     """Caps all guests together, and each account, at a share of the limit."""
 
     def __init__(self, settings: Settings, backends: Backends) -> None:
-        storage = storage_from_string(
-            backends.rate_limit_storage_url, **backends.rate_limit_storage_options
-        )
-        self._limiter = MovingWindowRateLimiter(storage)
+        self._limiter = MovingWindowRateLimiter(backends.create_rate_limit_storage())
         call_limit = settings.flickr_hourly_call_limit
 
         def create_limit(share: float) -> RateLimitItem:
