@@ -17,6 +17,7 @@ from dogpile.cache.api import NO_VALUE
 
 from lightstack.backends import Backends
 from lightstack.connectors.errors import ConnectorError, RateLimitedError, ServiceUnavailableError
+from lightstack.single_flight import SingleFlight
 
 FRESH_SECONDS = 5 * 60
 STALE_SECONDS = 60 * 60
@@ -51,6 +52,7 @@ class ResponseCache:
     ) -> None:
         self._entries = _create_region(backends, "entry", STALE_SECONDS)
         self._fetches = _create_region(backends, "fetch", FETCH_RESULT_SECONDS)
+        self._single_flight = SingleFlight[_Entry]()
         self._failure_seconds = failure_seconds
         self._get_time = get_time
 
@@ -61,7 +63,7 @@ class ResponseCache:
         generations = tuple(values[1:])
         if entry is None or entry.generations != generations or self._is_outdated(entry, request):
             previous = entry
-            entry = self._fetches.get_or_create(
+            entry = self._coalesce_fetch(
                 repr((request.key, generations, previous and previous.fetch_id)),
                 lambda: self._fetch_entry(request.key, generations, previous, fetch),
             )
@@ -69,6 +71,12 @@ class ResponseCache:
 
     def invalidate_scope(self, scope: str) -> None:
         self._entries.set(_build_scope_key(scope), uuid.uuid4().hex)
+
+    def _coalesce_fetch(self, fetch_key: str, fetch_entry: Callable[[], _Entry]) -> _Entry:
+        """Waiters poll the Redis lock and take it in turn, so each process sends only one."""
+        return self._single_flight.run(
+            fetch_key, lambda: self._fetches.get_or_create(fetch_key, fetch_entry)
+        )
 
     def _is_outdated(self, entry: _Entry, request: CacheRequest) -> bool:
         max_age_seconds = request.max_age_seconds
