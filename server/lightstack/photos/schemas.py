@@ -1,5 +1,7 @@
 """Response bodies. Every field is always present, and null when unknown."""
 
+from typing import Any
+
 from marshmallow import fields
 
 from lightstack.connectors.capabilities import Service
@@ -21,6 +23,18 @@ class RenditionSchema(CamelCaseSchema):
     height = fields.Integer(required=True)
 
 
+class RenditionListField(fields.List[object]):
+    """A page has 400 renditions, and a nested dump of each would double the page's dump time."""
+
+    def __init__(self) -> None:
+        super().__init__(fields.Nested(RenditionSchema), required=True)
+
+    def _serialize(
+        self, value: list[object] | None, attr: str | None, obj: Any, **kwargs: Any
+    ) -> list[object]:
+        return [vars(rendition) for rendition in value or ()]
+
+
 class PhotoSchema(CamelCaseSchema):
     id = fields.String(required=True)
     account_id = _create_nullable_string()
@@ -33,7 +47,7 @@ class PhotoSchema(CamelCaseSchema):
     tags = fields.List(fields.String(), required=True)
     thumb_url = fields.String(required=True)
     large_url = fields.String(required=True)
-    renditions = fields.List(fields.Nested(RenditionSchema), required=True)
+    renditions = RenditionListField()
     width = _create_nullable_integer()
     height = _create_nullable_integer()
     taken_at = fields.String(
