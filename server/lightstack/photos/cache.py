@@ -27,5 +27,5 @@ def invalidate_account(account: AccountSnapshot) -> None:
 
 
 def invalidate_service(service: str) -> None:
-    """Invalidate everyone's entries, because any of them may hold a photo that is now hidden."""
+    """Invalidate everyone's entries, because any of them may hold what is now hidden."""
     get_runtime().response_cache.invalidate_scope(service)

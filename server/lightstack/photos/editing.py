@@ -42,7 +42,7 @@ def edit_photo(caller: Caller, photo_id: str, body: dict[str, Any]) -> dict[str,
             lambda account: editor.edit_photo(account, photo["remoteId"], changes)
         )
     finally:
-        if changes.privacy not in {None, "public"}:
+        if changes.privacy not in {None, "public"} or changes.removes_location:
             invalidate_service(caller.connector.info.service)
     try:
         photo = json.loads(read_photo_details(caller, photo_id, ReadQuery()))

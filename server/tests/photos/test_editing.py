@@ -153,6 +153,16 @@ def test_photo_made_private_leaves_the_guests_cache(
     assert client.get(PHOTO_PATH).status_code == 404
 
 
+def test_removed_location_leaves_the_guests_cache(
+    owner: AccountClient, client: FlaskClient
+) -> None:
+    assert read_json(client.get(PHOTO_PATH))["lat"] is not None
+
+    save_edit(owner, location=None)
+
+    assert read_json(client.get(PHOTO_PATH))["lat"] is None
+
+
 def test_another_persons_photo_cannot_be_edited(owner: AccountClient) -> None:
     response = owner.send("PATCH", f"/photos/{library.OTHER_PERSONS_PHOTO}", json={"title": "x"})
 
