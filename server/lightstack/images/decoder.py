@@ -18,6 +18,7 @@ MAX_PIXEL_COUNT = 250_000_000
 
 # Other Pillow plugins stay disabled: some of them, such as EPS, run external programs.
 _ENABLED_FORMATS = ("JPEG", "PNG", "GIF", "TIFF", "BMP", "WEBP", "AVIF", "HEIF")
+_DECODER_ERRORS = (EOFError, OSError, RuntimeError, SyntaxError, ValueError)
 
 register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PIXEL_COUNT
@@ -33,7 +34,7 @@ def open_image(path: Path) -> Iterator[ImageFile]:
             raise OversizedImageError(str(error)) from error
         except UnidentifiedImageError as error:
             raise UnrecognisedImageError(f"no image format matches {path.name}") from error
-        except (OSError, ValueError, EOFError) as error:
+        except _DECODER_ERRORS as error:
             raise TruncatedImageError(f"header of {path.name} is unreadable: {error}") from error
         with image:
             if image.width * image.height > MAX_PIXEL_COUNT:
@@ -45,5 +46,5 @@ def decode_pixels(image: Image.Image) -> None:
     """Load the pixel data of `image`. Raises TruncatedImageError if it is damaged."""
     try:
         image.load()
-    except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
+    except _DECODER_ERRORS as error:
         raise TruncatedImageError(f"pixel data is unreadable: {error}") from error

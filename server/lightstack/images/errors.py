@@ -1,3 +1,17 @@
+import struct
+
+# Pillow has no exception class for malformed metadata; reading or writing it raises any of these.
+METADATA_ERRORS = (
+    AttributeError,
+    LookupError,
+    OSError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
+
+
 class InvalidImageError(Exception):
     """The file cannot be used as an image."""
 

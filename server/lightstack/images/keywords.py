@@ -1,10 +1,10 @@
 """Keywords that photo editors embed in a file."""
 
-import struct
-
 from defusedxml import ElementTree
 from PIL import IptcImagePlugin
 from PIL.ImageFile import ImageFile
+
+from lightstack.images.errors import METADATA_ERRORS
 
 _XMP_KEYWORD_PATH = (
     ".//{http://purl.org/dc/elements/1.1/}subject//{http://www.w3.org/1999/02/22-rdf-syntax-ns#}li"
@@ -21,7 +21,7 @@ def read_keywords(image: ImageFile) -> tuple[str, ...]:
 def _read_xmp_keywords(image: ImageFile) -> list[str]:
     try:
         root = ElementTree.fromstring(image.info.get("xmp", b"").rstrip(b"\x00"))
-    except (ElementTree.ParseError, ValueError, LookupError, AttributeError):
+    except METADATA_ERRORS:
         return []
     return [item.text or "" for item in root.iterfind(_XMP_KEYWORD_PATH)]
 
@@ -29,7 +29,7 @@ def _read_xmp_keywords(image: ImageFile) -> list[str]:
 def _read_iptc_keywords(image: ImageFile) -> list[str]:
     try:
         datasets = IptcImagePlugin.getiptcinfo(image) or {}
-    except (OSError, ValueError, TypeError, LookupError, SyntaxError, struct.error):
+    except METADATA_ERRORS:
         return []
     values = datasets.get(_IPTC_KEYWORDS_DATASET) or []
     return [_decode_text(value) for value in ([values] if isinstance(values, bytes) else values)]

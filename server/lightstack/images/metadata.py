@@ -1,6 +1,5 @@
 """Reads what a file says about itself, without decoding its pixels."""
 
-import struct
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
@@ -11,6 +10,7 @@ from PIL.ExifTags import IFD, Base
 from PIL.ImageFile import ImageFile
 
 from lightstack.images.decoder import open_image
+from lightstack.images.errors import METADATA_ERRORS
 from lightstack.images.exif_values import (
     parse_coordinates,
     parse_date_time,
@@ -21,7 +21,6 @@ from lightstack.images.exif_values import (
 from lightstack.images.keywords import read_keywords
 
 _TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
-_EXIF_PARSER_ERRORS = (OSError, ValueError, TypeError, LookupError, SyntaxError, struct.error)
 
 Tags = Mapping[int, object]
 
@@ -56,7 +55,7 @@ def read_metadata(path: Path) -> ImageMetadata:
             exif = Image.Image.getexif(image)
             tags = {**exif, **exif.get_ifd(IFD.Exif)}
             gps_tags = exif.get_ifd(IFD.GPSInfo)
-        except _EXIF_PARSER_ERRORS:
+        except METADATA_ERRORS:
             return ImageMetadata(width=image.width, height=image.height)
         return _build_metadata(image, tags, gps_tags)
 
