@@ -12,8 +12,8 @@ from lightstack.connectors.storage import StorageConnector
 from lightstack.connectors.uploading import Uploader, UploadFile, UploadRequest
 from lightstack.file_index.uploader import StorageUploader
 from lightstack.runtime import get_connector
+from lightstack.staging import get_staged_path
 from lightstack.uploads.lease import Lease, LeaseLostError
-from lightstack.uploads.staging import get_staged_path
 from lightstack.uploads.submission import Submission
 
 ResultT = TypeVar("ResultT")

@@ -1,9 +1,12 @@
 """Creates each new album or destination once, however many uploads of a batch run at a time."""
 
+from contextlib import suppress
+
 from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from lightstack.connectors.errors import NotFoundError
 from lightstack.connectors.uploading import AlbumEditor, DestinationCreator
 from lightstack.uploads.attempt import Attempt
 from lightstack.uploads.models import BatchAlbum, Upload, begin_transaction
@@ -17,9 +20,11 @@ def add_to_new_album(attempt: Attempt, editor: AlbumEditor, photo_id: str, title
     album = _claim_album(attempt, title)
     album_id, first_photo_id = album.remote_id, album.first_photo_id
     if album_id is None and first_photo_id is not None:
-        album_id = attempt.call_service(
-            lambda account: editor.find_album(account, first_photo_id, title)
-        )
+        # The owner may have deleted that photo, which must not keep the others out of the album.
+        with suppress(NotFoundError):
+            album_id = attempt.call_service(
+                lambda account: editor.find_album(account, first_photo_id, title)
+            )
     if album_id is None:
         _save_album(album, first_photo_id=photo_id)
         created_id = attempt.call_service(

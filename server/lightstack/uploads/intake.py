@@ -7,12 +7,12 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from lightstack import staging
 from lightstack.accounts.models import LinkedAccount
 from lightstack.accounts.snapshot import AccountSnapshot
 from lightstack.connectors.errors import RateLimitedError
 from lightstack.errors import ApiError, UnauthorizedError
 from lightstack.runtime import get_settings
-from lightstack.uploads import staging
 from lightstack.uploads.form_conversion import build_submission
 from lightstack.uploads.models import Upload, begin_transaction
 from lightstack.uploads.schemas import UploadForm
@@ -72,7 +72,7 @@ def _check_staged_total(session: Session, account_id: str, size_bytes: int) -> N
 
 def _start_processing(upload: Upload, file: staging.StagedFile, submission: Submission) -> None:
     # The file moves before the commit: a crash in between leaves an orphan, never a bare row.
-    staged_path = staging.generate_staged_path()
+    staged_path = staging.generate_account_path(upload.account_id)
     staging.rename_durably(file.path, staged_path)
     upload.state = "processing"
     upload.submission = submission.model_dump(mode="json")
@@ -82,4 +82,5 @@ def _start_processing(upload: Upload, file: staging.StagedFile, submission: Subm
     upload.attempt_count = 0
     upload.next_attempt_at = func.now()
     upload.enqueued_at = func.now()
+    upload.is_cancel_requested = False
     upload.error = None

@@ -9,7 +9,7 @@ from flask import Request
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
 
-from lightstack.uploads.staging import generate_staged_path
+from lightstack.staging import generate_temporary_path
 
 
 class SpoolingRequest(Request):
@@ -26,7 +26,7 @@ class SpoolingRequest(Request):
         filename: str | None = None,
         content_length: int | None = None,
     ) -> IO[bytes]:
-        path = generate_staged_path()
+        path = generate_temporary_path()
         path.touch(mode=0o640, exist_ok=False)
         stream = path.open("r+b")
         self._spool_files.callback(_discard_spool_file, path, stream)

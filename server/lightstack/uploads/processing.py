@@ -14,12 +14,12 @@ from lightstack.connectors.errors import (
 from lightstack.connectors.uploading import UploadFinder
 from lightstack.photos.cache import invalidate_account
 from lightstack.runtime import get_settings
+from lightstack.staging import remove_staged_file
 from lightstack.uploads.attempt import Attempt
 from lightstack.uploads.batch_albums import AlbumPendingError
 from lightstack.uploads.events import notify_ticket_changed
 from lightstack.uploads.lease import Lease, LeaseLostError
 from lightstack.uploads.sending import UploadCancelledError, store_photo
-from lightstack.uploads.staging import remove_staged_file
 from lightstack.uploads.steps import REFUSALS, list_pending_steps, run_pending_steps
 from lightstack.uploads.tickets import UNKNOWN_OUTCOME_NOTICE
 

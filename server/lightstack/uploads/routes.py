@@ -5,12 +5,12 @@ from flask_smorest import Blueprint
 
 from lightstack.accounts.auth import require_account
 from lightstack.schemas import AccountQuerySchema
+from lightstack.staging import translate_disk_errors
 from lightstack.uploads import schemas, tickets
 from lightstack.uploads.file_checks import MAX_FILE_SIZE_BYTES, create_too_large_error
 from lightstack.uploads.form_conversion import get_upload_capabilities
 from lightstack.uploads.intake import accept_upload
 from lightstack.uploads.multipart import MultipartParser
-from lightstack.uploads.staging import translate_disk_errors
 from lightstack.uploads.tasks import enqueue_upload
 
 MAX_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 1024 * 1024

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
+from lightstack import staging
 from lightstack.connectors.errors import RequestRejectedError
 from lightstack.connectors.uploading import (
     DestinationCreator,
@@ -15,7 +16,6 @@ from lightstack.connectors.uploading import (
 from lightstack.images.conversion import convert_to_jpeg
 from lightstack.images.errors import InvalidImageError
 from lightstack.images.formats import JPEG, correct_extension
-from lightstack.uploads import staging
 from lightstack.uploads.attempt import Attempt
 from lightstack.uploads.batch_albums import get_new_destination_id
 from lightstack.uploads.file_checks import needs_jpeg_copy
@@ -74,7 +74,7 @@ def _prepare_file(attempt: Attempt) -> Iterator[UploadFile]:
     if not needs_jpeg_copy(original.mime_type, get_upload_capabilities(attempt.service)):
         yield original
         return
-    jpeg_path = staging.generate_staged_path()
+    jpeg_path = staging.generate_temporary_path()
     try:
         yield _create_jpeg_copy(original, jpeg_path)
     finally:

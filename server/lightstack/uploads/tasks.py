@@ -5,8 +5,9 @@ from celery import shared_task
 from kombu.exceptions import OperationalError
 from sqlalchemy import func, or_, select, update
 
+from lightstack import staging
 from lightstack.runtime import get_settings
-from lightstack.uploads import processing, staging
+from lightstack.uploads import processing
 from lightstack.uploads.lease import build_due_condition, get_lease_duration
 from lightstack.uploads.models import Upload, begin_transaction
 
@@ -47,7 +48,7 @@ def enqueue_due_uploads() -> None:
 
 @shared_task
 def remove_orphaned_files() -> None:
-    """Delete the files that a killed process or a removed account left behind."""
+    """Delete the files that a killed process left behind."""
     old_names = staging.list_old_staged_names(get_settings().upload_orphan_seconds)
     query = select(Upload.staged_name).where(Upload.state == "processing")
     with begin_transaction() as session:

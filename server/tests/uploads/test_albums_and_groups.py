@@ -59,6 +59,17 @@ def test_lost_response_still_gives_one_album(
     assert flickr.get_call_count(CREATE_ALBUM) == expected_call_count
 
 
+def test_album_is_created_after_its_intended_first_photo_was_deleted(
+    app: Flask, uploads: UploadClient, flickr: ControlClient
+) -> None:
+    flickr.add_fault(Fault(kind="drop", operation=CREATE_ALBUM))
+    flickr.add_fault(Fault(kind="api_error", code=1, operation="flickr.photos.getAllContexts"))
+
+    upload_batch(app, uploads, 1)
+
+    assert list_album_ids(flickr) != [[]]
+
+
 def test_each_batch_gets_its_own_album(uploads: UploadClient, flickr: ControlClient) -> None:
     uploads.upload(batchId="batch-1", newAlbumTitles=["Harbour"])
     uploads.upload(batchId="batch-2", newAlbumTitles=["Harbour"])

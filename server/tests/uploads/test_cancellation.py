@@ -5,6 +5,7 @@ from dev.simulators.control import Fault
 from dev.simulators.control_client import ControlClient
 from lightstack.config import Settings
 from lightstack.uploads.lease import Lease, LeaseLostError
+from lightstack.uploads.processing import MAX_ATTEMPT_COUNT
 from lightstack.uploads.tickets import LATE_CANCEL_NOTICE
 from tests.support.api_client import read_json
 from tests.support.upload_client import (
@@ -12,6 +13,7 @@ from tests.support.upload_client import (
     load_only_upload,
     run_all_attempts,
     run_due_attempts,
+    update_uploads,
 )
 
 
@@ -55,6 +57,20 @@ def test_cancelling_a_refused_upload_has_no_notice(
     ticket = uploads.cancel(uploads.upload()["ticket"])
 
     assert (ticket["state"], ticket["notices"], ticket["error"]) == ("cancelled", [], None)
+
+
+def test_retry_of_a_failed_upload_ignores_an_earlier_cancellation(
+    app: Flask, uploads: UploadClient
+) -> None:
+    uploads.submit(ticket="job-1")
+    update_uploads(app, is_send_started=True, attempt_count=MAX_ATTEMPT_COUNT)
+    uploads.cancel("job-1")
+    run_all_attempts(app)
+    assert uploads.get_ticket("job-1")["state"] == "failed"
+
+    ticket = uploads.upload(ticket="job-1")
+
+    assert (ticket["state"], ticket["notices"]) == ("done", [])
 
 
 def test_cancelling_a_finished_upload_says_that_it_was_stored(uploads: UploadClient) -> None:

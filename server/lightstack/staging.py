@@ -46,8 +46,14 @@ def get_staged_path(staged_name: str) -> Path:
     return get_settings().upload_directory / staged_name
 
 
-def generate_staged_path() -> Path:
+def generate_temporary_path() -> Path:
+    """For a file that its creator deletes or renames."""
     return get_staged_path(f"{_NAME_PREFIX}{uuid.uuid4().hex}")
+
+
+def generate_account_path(account_id: str) -> Path:
+    """For an accepted upload, which `remove_account_files` finds without its row."""
+    return get_staged_path(f"{_NAME_PREFIX}{account_id}-{uuid.uuid4().hex}")
 
 
 def describe_file(path: Path) -> StagedFile:
@@ -74,6 +80,11 @@ def rename_durably(source_path: Path, target_path: Path) -> None:
 def remove_staged_file(staged_name: str | None) -> None:
     if staged_name is not None:
         get_staged_path(staged_name).unlink(missing_ok=True)
+
+
+def remove_account_files(account_id: str) -> None:
+    for path in get_settings().upload_directory.glob(f"{_NAME_PREFIX}{account_id}-*"):
+        path.unlink(missing_ok=True)
 
 
 def list_old_staged_names(min_age_seconds: float) -> set[str]:
