@@ -54,7 +54,11 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+            "connect_args": {
+                "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+                # Otherwise a query to a host that has vanished waits for about 15 minutes.
+                "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
+            },
             "hide_parameters": True,
             "pool_pre_ping": True,
             "pool_size": settings.database_pool_size,

@@ -3,7 +3,6 @@
 import os
 import secrets
 import subprocess
-import sys
 import uuid
 from collections.abc import Iterator, Mapping
 from contextlib import ExitStack, contextmanager
@@ -19,8 +18,6 @@ from dev.production.processes import WAIT_TIMEOUT_SECONDS, ManagedProcess, find_
 from dev.simulators.control_client import ControlClient
 from dev.simulators.server import LOOPBACK_HOST
 
-SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
-
 
 def get_database_server_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
@@ -28,9 +25,14 @@ def get_database_server_url() -> str:
 
 @dataclass(frozen=True, kw_only=True)
 class TopologyOptions:
-    """`app_module` defines `app` and `celery`. `settings` are environment variables."""
+    """`app_module` defines `app`, and `celery` too unless `worker_module` is set.
+
+    `settings` are environment variables.
+    """
 
     app_module: str = "dev.production.entry_point"
+    worker_module: str | None = None
+    installation: commands.Installation = field(default_factory=commands.Installation)
     api_process_count: int = 2
     api_thread_count: int = 256
     worker_count: int = 2
@@ -73,9 +75,10 @@ def run_topology(directory: Path, options: TopologyOptions) -> Iterator[Topology
         database_url = stack.enter_context(create_temporary_database(options.database_server_url))
         topology = _define_topology(directory, options, database_url)
         stack.enter_context(topology.guest_client)
+        migration = options.installation.build_migration_command(options.app_module)
         subprocess.run(
-            [sys.executable, "-m", "flask", "-A", f"{options.app_module}:app", "db", "upgrade"],
-            cwd=SERVER_DIRECTORY,
+            migration.arguments,
+            cwd=migration.working_directory,
             env=topology.environment,
             check=True,
         )
@@ -116,7 +119,7 @@ def _define_topology(directory: Path, options: TopologyOptions, database_url: st
             command=command.arguments,
             ready_text=command.ready_text,
             environment=environment,
-            working_directory=SERVER_DIRECTORY,
+            working_directory=command.working_directory,
             log_path=directory / f"{name}.log",
         )
         for name, command in commands_by_name.items()
@@ -136,16 +139,17 @@ def _define_topology(directory: Path, options: TopologyOptions, database_url: st
 
 
 def _build_server_commands(options: TopologyOptions, api_port: int) -> dict[str, commands.Command]:
-    module = options.app_module
+    installation = options.installation
+    worker_module = options.worker_module or options.app_module
     worker_names = [f"worker-{number}" for number in range(1, options.worker_count + 1)]
     return {
-        "api": commands.build_api_command(
-            module, api_port, options.api_process_count, options.api_thread_count
+        "api": installation.build_api_command(
+            options.app_module, api_port, options.api_process_count, options.api_thread_count
         ),
-        "beat": commands.build_beat_command(f"{module}:celery"),
+        "beat": installation.build_beat_command(worker_module),
         **{
-            name: commands.build_worker_command(
-                f"{module}:celery", name, options.worker_thread_count
+            name: installation.build_worker_command(
+                worker_module, name, options.worker_thread_count
             )
             for name in worker_names
         },

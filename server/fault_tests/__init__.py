@@ -1,0 +1,1 @@
+"""Fault injection on the production topology: `npm run test:faults`. Needs Linux and Redis."""
