@@ -21,7 +21,9 @@ function parseOptions() {
   }
 }
 
+/** The first interface may belong to a VPN or a container bridge, so Expo's setting overrides it. */
 function getLanAddress(): string {
+  if (process.env.REACT_NATIVE_PACKAGER_HOSTNAME) return process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);

@@ -6,7 +6,7 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { ToastHost } from '../components/ui/ToastHost';
@@ -19,6 +19,12 @@ import { ViewerScreen } from '../screens/viewer/ViewerScreen';
 import { NativeStack } from './NativeStack';
 import { sharedScreens } from './sharedScreens';
 import { TabNavigator } from './TabNavigator';
+
+/**
+ * iOS shows a screen above a modal only if that screen is a modal too. `fullScreenModal` would
+ * detach the root view, which measures the safe area and applies `<StatusBar>`.
+ */
+const PAGE_PRESENTATION = Platform.OS === 'ios' ? 'transparentModal' : 'card';
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }) {
   const { background, border } = useThemeColors();
@@ -47,8 +53,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
             options={{ autoHideHomeIndicator: true }}
           />
         </NativeStack.Group>
-        {/* iOS shows a screen above a modal only if that screen is a modal too. */}
-        <NativeStack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <NativeStack.Group screenOptions={{ presentation: PAGE_PRESENTATION }}>
           <NativeStack.Screen name="EditPhoto" component={EditPhotoScreen} />
           <NativeStack.Screen name="Composer" component={ComposerScreen} />
           {sharedScreens}

@@ -16,6 +16,8 @@ export function TextField({ label, error, onFocus, onBlur, ...props }: TextField
         placeholderTextColor={colors.secondary}
         selectionColor={colors.accent}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        // iOS scrolls a form to the caret only if the multiline input does not scroll by itself.
+        scrollEnabled={false}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -24,7 +26,7 @@ export function TextField({ label, error, onFocus, onBlur, ...props }: TextField
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className="max-h-40 min-h-7 p-0 text-[16px] text-primary outline-none"
+        className="min-h-7 p-0 text-[16px] text-primary outline-none"
         {...props}
       />
     </FieldFrame>
