@@ -94,9 +94,9 @@ test('acceptance 9: an upload fails in airplane mode and finishes after it', asy
   await expect.poll(() => getPercent(page)).toBeGreaterThan(0);
 
   await network.disconnect();
-  await restoreSpeed();
   await expect(page.getByText(/^Connection lost\. Retrying/)).toBeVisible();
   await network.reconnect();
+  await restoreSpeed();
 
   await expect(getDoneJobs(page)).toHaveCount(1, UPLOAD_TIMEOUT);
   expect(await getSimulator('flickr').listUploads()).toHaveLength(1);
@@ -200,4 +200,18 @@ test('an uploaded photo appears in the grid without a refresh', async ({ page })
   await uploadPhotos(page, [await createPhotoFile(page, 'one.jpg')], FIELDS);
 
   await expect(getPhotoTiles(page).and(getButton(page, 'Test'))).toBeInViewport(UPLOAD_TIMEOUT);
+});
+
+test('the composer lists 600 files without rendering them all', async ({ page }) => {
+  const { buffer, mimeType } = await createPhotoFile(page, 'card.jpg', { width: 40 });
+  const files = Array.from({ length: 600 }, (_, index) => ({
+    name: `${index}.jpg`,
+    mimeType,
+    buffer,
+  }));
+
+  await openComposer(page, files, 'Files');
+
+  await expect(getButton(page, 'Upload 600 photos')).toBeVisible();
+  expect(await getButton(page, /^Details of/).count()).toBeLessThan(30);
 });

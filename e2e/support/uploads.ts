@@ -78,7 +78,10 @@ export function getDoneJobs(page: Page): Locator {
   return getButton(page, /, uploaded, /);
 }
 
-/** Limits the page's upload speed, so that a transfer lasts long enough to observe or interrupt. */
+/**
+ * Limits the page's upload speed, so that a transfer lasts long enough to observe or interrupt.
+ * Returns the function that lifts the limit, which also resets `navigator.onLine` to true.
+ */
 export async function throttleUploads(
   page: Page,
   bytesPerSecond: number,

@@ -6,17 +6,37 @@ type StoredBlob = { blob: Blob; objectUrl: string };
 // Cache Storage survives a reload. This mirror of it lets `getUri` answer synchronously.
 const blobsByPath = new Map<string, StoredBlob>();
 
+// Fetching an object URL costs a round trip to the browser process, which adds up over many files.
+const blobsByUrl = new Map<string, Blob>();
+
+export function createBlobUrl(blob: Blob): string {
+  const url = URL.createObjectURL(blob);
+  blobsByUrl.set(url, blob);
+  return url;
+}
+
+export function revokeBlobUrl(url: string): void {
+  URL.revokeObjectURL(url);
+  blobsByUrl.delete(url);
+}
+
+export function resolveBlobUrl(url: string): Blob {
+  const blob = blobsByUrl.get(url);
+  if (!blob) throw new Error(`No file exists at URI "${url}".`);
+  return blob;
+}
+
 const toCacheKey = (path: string) => KEY_ORIGIN + encodeURIComponent(path);
 
 function forgetBlob(path: string): void {
   const stored = blobsByPath.get(path);
-  if (stored) URL.revokeObjectURL(stored.objectUrl);
+  if (stored) revokeBlobUrl(stored.objectUrl);
   blobsByPath.delete(path);
 }
 
 function rememberBlob(path: string, blob: Blob): void {
   forgetBlob(path);
-  blobsByPath.set(path, { blob, objectUrl: URL.createObjectURL(blob) });
+  blobsByPath.set(path, { blob, objectUrl: createBlobUrl(blob) });
 }
 
 /** Restores the files of earlier page loads. The entry point awaits it before it renders the app. */

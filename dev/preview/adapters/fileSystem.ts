@@ -1,9 +1,5 @@
 import type { FileSystem } from '../../../src/device/fileSystem';
-import { deleteBlob, findBlob, getBlob, listPaths, putBlob } from './blobStore';
-
-async function fetchBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
+import { deleteBlob, findBlob, getBlob, listPaths, putBlob, resolveBlobUrl } from './blobStore';
 
 export const previewFileSystem: FileSystem = {
   // An empty data URI fails to decode, as the URI of a missing file does on a phone.
@@ -28,7 +24,7 @@ export const previewFileSystem: FileSystem = {
   },
 
   async importFile(sourceUri, destinationPath) {
-    await putBlob(destinationPath, await fetchBlob(sourceUri));
+    await putBlob(destinationPath, resolveBlobUrl(sourceUri));
   },
 
   deleteFile: deleteBlob,
@@ -42,7 +38,7 @@ export const previewFileSystem: FileSystem = {
   writeText: (path, text) => putBlob(path, new Blob([text])),
 
   async readBytes(uri, offset, length) {
-    const blob = await fetchBlob(uri);
+    const blob = resolveBlobUrl(uri);
     return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
   },
 

@@ -1,8 +1,9 @@
 import type { PhotoSources, PickedFile, PickResult } from '../../../src/device/photoSources';
+import { createBlobUrl, revokeBlobUrl } from './blobStore';
 
 function toPickedFile(file: File): PickedFile {
   return {
-    uri: URL.createObjectURL(file),
+    uri: createBlobUrl(file),
     name: file.name,
     byteCount: file.size,
     isTemporary: true,
@@ -31,5 +32,5 @@ export const previewPhotoSources: PhotoSources = {
   },
   capturePhoto: () => openFileChooser({ accept: 'image/*', capture: 'environment' }),
   pickFiles: () => openFileChooser({ multiple: true }),
-  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  deleteTemporaryFile: async (uri) => revokeBlobUrl(uri),
 };

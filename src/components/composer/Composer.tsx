@@ -23,7 +23,7 @@ import { StagingProgressView } from './StagingProgressView';
 type ComposerProps = { targets: [UploadTarget, ...UploadTarget[]]; onClose: () => void };
 
 export function Composer({ targets, onClose }: ComposerProps) {
-  const { draft, photos, staging } = useComposerDraft();
+  const { draft, photos, isStaging } = useComposerDraft();
   const composer = useComposerForm(targets);
   const picking = usePhotoPicking(draft);
   const guard = useDiscardGuard(photos.length > 0 || composer.form.formState.isDirty);
@@ -46,7 +46,9 @@ export function Composer({ targets, onClose }: ComposerProps) {
       ) : (
         <>
           <ScrollView contentContainerClassName="px-4 pb-4" keyboardShouldPersistTaps="handled">
-            <View className={`gap-3 ${staging ? 'pointer-events-none opacity-50' : 'opacity-100'}`}>
+            <View
+              className={`gap-3 ${isStaging ? 'pointer-events-none opacity-50' : 'opacity-100'}`}
+            >
               <DraftPhotos draft={draft} photos={photos} composer={composer} picking={picking} />
               <BatchFields composer={composer} photos={photos} />
             </View>
@@ -57,11 +59,10 @@ export function Composer({ targets, onClose }: ComposerProps) {
               message={`Uploads to ${account.displayName} wait until you sign in.`}
             />
             {error && <Banner tone="danger" message={error} />}
-            {staging ? (
+            {isStaging ? (
               <StagingProgressView
-                progress={staging}
+                draft={draft}
                 hasRemovableSource={photos.some(({ origin }) => origin === 'files')}
-                onStop={draft.stopStaging}
               />
             ) : (
               <Button
@@ -77,7 +78,7 @@ export function Composer({ targets, onClose }: ComposerProps) {
         guard={guard}
         title="Discard this upload?"
         message={
-          staging
+          isStaging
             ? 'Photos that are already copied will still upload.'
             : 'Your selection and what you typed won’t be kept.'
         }

@@ -19,7 +19,7 @@ type DraftPhotosProps = {
 
 /** The chosen photos, their notices and the sheet for one photo's details. */
 export function DraftPhotos({ draft, photos, composer, picking }: DraftPhotosProps) {
-  const getIssue = useDraftIssues(composer.target, draft.batchId);
+  const getIssue = useDraftIssues(composer.target);
   // The URI outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [details, setDetails] = useState({ uri: '', isOpen: false });
   const detailsPhoto = photos.find(({ file }) => file.uri === details.uri);

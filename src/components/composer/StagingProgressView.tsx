@@ -1,23 +1,18 @@
 import { View } from 'react-native';
 
-import type { StagingProgress } from '../../services/composer/composerDraft';
+import { useStagingProgress } from '../../hooks/composer/useComposerDraft';
+import type { ComposerDraft } from '../../services/composer/composerDraft';
 import { formatNumber } from '../../utils/formatNumber';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { KeepAwake } from '../uploads/KeepAwake';
 
-type StagingProgressViewProps = {
-  progress: StagingProgress;
-  hasRemovableSource: boolean;
-  onStop: () => void;
-};
+type StagingProgressViewProps = { draft: ComposerDraft; hasRemovableSource: boolean };
 
-export function StagingProgressView({
-  progress,
-  hasRemovableSource,
-  onStop,
-}: StagingProgressViewProps) {
+export function StagingProgressView({ draft, hasRemovableSource }: StagingProgressViewProps) {
+  const progress = useStagingProgress(draft);
+  if (!progress) return null;
   const { queuedCount, totalCount } = progress;
   const currentNumber = Math.min(queuedCount + 1, totalCount);
   return (
@@ -30,7 +25,7 @@ export function StagingProgressView({
           <Text variant="secondary">Keep the card or drive connected until this finishes.</Text>
         )}
       </View>
-      <IconButton icon="stop" label="Stop copying" onPress={onStop} />
+      <IconButton icon="stop" label="Stop copying" onPress={draft.stopStaging} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -9,25 +8,20 @@ import {
 } from '../../services/composer/draftPhoto';
 import { getUploadKey } from '../../services/uploads/uploadHistory';
 import { isJobPending } from '../../services/uploads/uploadJob';
-import { useQueueState } from '../uploads/useQueueState';
 import type { UploadTarget } from './useUploadTargets';
 
 export type GetIssue = (photo: DraftPhoto) => DraftIssue | null;
 
-/** Jobs of `batchId` are the draft's own photos, so they do not count as duplicates. */
-export function useDraftIssues({ account, capability }: UploadTarget, batchId: string): GetIssue {
-  const uploadKeys = useStore(useServices().uploadQueue.historyStore, (state) => state.uploadKeys);
-  const queuedFingerprints = useQueueState(
-    useShallow(({ jobs }) =>
-      jobs
-        .filter(
-          (job) => job.accountId === account.id && job.batchId !== batchId && isJobPending(job),
-        )
-        .map((job) => job.fingerprint),
-    ),
-  );
-  const queuedFingerprintSet = new Set(queuedFingerprints);
+export function useDraftIssues({ account, capability }: UploadTarget): GetIssue {
+  const { store, historyStore } = useServices().uploadQueue;
+  // A snapshot: the draft's own photos join the queue during a long copy, and are no duplicates.
+  const knownKeys = useMemo(() => {
+    const pendingJobs = store.getState().jobs.filter(isJobPending);
+    const pendingKeys = pendingJobs.map((job) => getUploadKey(job.accountId, job.fingerprint));
+    return new Set([...historyStore.getState().uploadKeys, ...pendingKeys]);
+  }, [store, historyStore]);
+
   const isKnownFingerprint = (fingerprint: string) =>
-    uploadKeys.has(getUploadKey(account.id, fingerprint)) || queuedFingerprintSet.has(fingerprint);
+    knownKeys.has(getUploadKey(account.id, fingerprint));
   return (photo) => getDraftIssue(photo, capability, isKnownFingerprint);
 }

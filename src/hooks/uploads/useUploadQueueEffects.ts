@@ -1,4 +1,9 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -8,13 +13,23 @@ import { systemClock } from '../../services/uploads/clock';
 import { watchFinishedUploads } from '../../services/uploads/watchFinishedUploads';
 import { useIsOffline } from '../useIsOffline';
 
+function hasOnePage({ state }: Query): boolean {
+  return (state.data as InfiniteData<unknown> | undefined)?.pages.length === 1;
+}
+
 /** Query keys match by their leading parts, so `{ kind }` selects every list of that kind. */
-function refreshOwnLists(queryClient: QueryClient, accountId: string): void {
+function refreshOwnLists(
+  queryClient: QueryClient,
+  accountId: string,
+  isQueueActive: boolean,
+): void {
   const affectedKeys = [
     ...['photos', 'album', 'group'].map((kind) => [...queryKeys.photoLists(accountId), { kind }]),
     queryKeys.albumList(accountId),
   ];
-  affectedKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+  // A refresh costs one call for each loaded page, so long lists wait for the end of the queue.
+  const predicate = isQueueActive ? hasOnePage : undefined;
+  affectedKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey, predicate }));
 }
 
 /** Runs the queue, keeps it informed of the app's state, and refreshes lists after uploads. */
@@ -36,8 +51,8 @@ export function useUploadQueueEffects(): void {
 
   useEffect(
     () =>
-      watchFinishedUploads(uploadQueue.store, systemClock, (accountId) =>
-        refreshOwnLists(queryClient, accountId),
+      watchFinishedUploads(uploadQueue.store, systemClock, (accountId, isQueueActive) =>
+        refreshOwnLists(queryClient, accountId, isQueueActive),
       ),
     [uploadQueue, queryClient],
   );

@@ -65,6 +65,25 @@ describe('submitting', () => {
     expect(screen.getByRole('button', { name: 'Who can see this, Only me' })).toBeOnTheScreen();
   });
 
+  test('shows the copy progress and keeps the rest when the user stops it', async () => {
+    const { device, listJobs } = await renderComposer({
+      'a.jpg': PLAIN_JPEG,
+      'b.jpg': GEOTAGGED_JPEG,
+    });
+    const { importFile } = device.fileSystem;
+    const copyGate = Promise.withResolvers<void>();
+    device.fileSystem.importFile = (uri, path) =>
+      copyGate.promise.then(() => importFile(uri, path));
+    await submitAsPrivate();
+    expect(await screen.findByText('Copying 1 of 2')).toBeOnTheScreen();
+
+    await pressButton('Stop copying');
+    copyGate.resolve();
+
+    expect(await screen.findByRole('button', { name: 'Upload 1 photo' })).toBeOnTheScreen();
+    expect(listJobs()).toMatchObject([{ fileName: 'a.jpg' }]);
+  });
+
   test('keeps the form when the device lacks the space', async () => {
     const { device } = await renderComposer({ 'a.jpg': PLAIN_JPEG });
     device.fileSystem.freeByteCount = 0;

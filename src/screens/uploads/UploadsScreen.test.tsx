@@ -105,6 +105,15 @@ test('asks to sign in again after a 401', async () => {
   expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
 });
 
+test('names the file that was refused', async () => {
+  const { enqueuePhotos, acceptUploads } = await renderUploads();
+  acceptUploads({ state: 'failed', error: 'Flickr does not take DNG.' });
+
+  await enqueuePhotos({ title: 'River', fileName: 'IMG_7.dng' });
+
+  expect(await screen.findByText('IMG_7.dng: Flickr does not take DNG.')).toBeOnTheScreen();
+});
+
 test('retries every failed job', async () => {
   const { enqueuePhotos, acceptUploads, listJobs } = await renderUploads();
   acceptUploads({ state: 'failed', error: 'Your account is full.' });

@@ -2,11 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FileSystem } from '../../device/fileSystem';
 import type { PhotoSources, PickedFile } from '../../device/photoSources';
-import { inspectPhoto } from '../uploads/inspectPhoto';
+import { inspectPhoto, type PhotoInspection } from '../uploads/inspectPhoto';
 import type { StagingResult } from '../uploads/stageUploads';
 import type { UploadQueue } from '../uploads/uploadQueue';
 import { buildStagingItem, type BatchSettings } from './buildStagingItem';
 import type { DraftPhoto, PhotoOrigin } from './draftPhoto';
+
+const INSPECTION_GROUP_SIZE = 25;
 
 export type StagingProgress = { queuedCount: number; totalCount: number };
 
@@ -35,6 +37,20 @@ export function createComposerDraft({ fileSystem, photoSources, uploadQueue }: D
     }));
   }
 
+  // One file at a time bounds the memory; one state change for the group bounds the renders.
+  async function inspectFiles(files: PickedFile[]): Promise<void> {
+    const inspectionsByUri = new Map<string, PhotoInspection>();
+    for (const file of files.filter(({ uri }) => hasPhoto(uri))) {
+      inspectionsByUri.set(file.uri, await inspectPhoto(fileSystem, file));
+    }
+    store.setState(({ photos }) => ({
+      photos: photos.map((photo) => ({
+        ...photo,
+        inspection: inspectionsByUri.get(photo.file.uri) ?? photo.inspection,
+      })),
+    }));
+  }
+
   function addFiles(
     files: PickedFile[],
     origin: PhotoOrigin,
@@ -49,12 +65,9 @@ export function createComposerDraft({ fileSystem, photoSources, uploadQueue }: D
       overrides: {},
     }));
     store.setState(({ photos }) => ({ photos: [...photos, ...newPhotos] }));
-    // One file at a time bounds the memory that hundreds of files need.
-    for (const file of newFiles) {
-      inspections = inspections.then(async () => {
-        if (hasPhoto(file.uri))
-          updatePhoto(file.uri, { inspection: await inspectPhoto(fileSystem, file) });
-      });
+    for (let index = 0; index < newFiles.length; index += INSPECTION_GROUP_SIZE) {
+      const group = newFiles.slice(index, index + INSPECTION_GROUP_SIZE);
+      inspections = inspections.then(() => inspectFiles(group));
     }
   }
 

@@ -26,7 +26,7 @@ export function getJobTitle(job: UploadJob): string {
 }
 
 function formatDuration(seconds: number): string {
-  if (seconds < 60) return `${Math.max(1, Math.ceil(seconds))} s`;
+  if (seconds <= 59) return `${Math.max(1, Math.ceil(seconds))} s`;
   const minutes = Math.ceil(seconds / 60);
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
@@ -34,6 +34,8 @@ function formatDuration(seconds: number): string {
 function describeFailure(job: UploadJob, { blockReason, now }: JobContext): string {
   if (job.isErrorTransient && blockReason === 'offline')
     return `${job.error} Retrying when you’re back online`;
+  // The photos of a batch share their title, so a refusal names the file.
+  if (!job.isErrorTransient && job.title.trim()) return `${job.fileName}: ${job.error}`;
   if (job.retryAt === null) return job.error ?? '';
   return `${job.error} Retrying in ${formatDuration((job.retryAt - now) / 1000)}`;
 }

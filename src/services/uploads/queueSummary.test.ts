@@ -58,7 +58,7 @@ describe('watchFinishedUploads', () => {
     await harness.enqueuePhotos(20);
     await harness.server.completeAllUploads();
 
-    expect(listener.mock.calls).toEqual([['field-notes']]);
+    expect(listener.mock.calls).toEqual([['field-notes', false]]);
   });
 
   it('reports an account while a long batch is still running', async () => {
@@ -69,6 +69,6 @@ describe('watchFinishedUploads', () => {
     await harness.server.settleTicket('job-1');
     await harness.clock.advanceTime(REFRESH_INTERVAL_MS);
 
-    expect(listener).toHaveBeenCalledTimes(1);
+    expect(listener.mock.calls).toEqual([['field-notes', true]]);
   });
 });

@@ -4,7 +4,7 @@ import type { CancelTimer, Clock } from './clock';
 import type { QueueState } from './queueState';
 import { isJobPending, type UploadJob } from './uploadJob';
 
-export const REFRESH_INTERVAL_MS = 20_000;
+export const REFRESH_INTERVAL_MS = 10_000;
 
 const isJobActive = (job: UploadJob) => isJobPending(job) && job.state !== 'failed';
 
@@ -15,26 +15,25 @@ const isJobActive = (job: UploadJob) => isJobPending(job) && job.state !== 'fail
 export function watchFinishedUploads(
   store: StoreApi<QueueState>,
   clock: Clock,
-  onAccountChanged: (accountId: string) => void,
+  onAccountChanged: (accountId: string, isQueueActive: boolean) => void,
 ): () => void {
   const changedAccountIds = new Set<string>();
   let cancelTimer: CancelTimer | null = null;
 
-  function reportChanges(): void {
+  function reportChanges(isQueueActive: boolean): void {
     cancelTimer?.();
     cancelTimer = null;
-    changedAccountIds.forEach((accountId) => onAccountChanged(accountId));
-    changedAccountIds.clear();
+    changedAccountIds.forEach((accountId) => onAccountChanged(accountId, isQueueActive));
+    if (!isQueueActive) changedAccountIds.clear();
   }
 
   const unsubscribe = store.subscribe(({ jobs }, previousState) => {
     const previousJobs = new Set(previousState.jobs);
     const finishedJobs = jobs.filter((job) => job.state === 'done' && !previousJobs.has(job));
     finishedJobs.forEach(({ accountId }) => changedAccountIds.add(accountId));
-    if (changedAccountIds.size === 0) return;
-    if (jobs.some(isJobActive))
-      cancelTimer ??= clock.startTimer(reportChanges, REFRESH_INTERVAL_MS);
-    else reportChanges();
+    if (!jobs.some(isJobActive)) reportChanges(false);
+    else if (finishedJobs.length > 0)
+      cancelTimer ??= clock.startTimer(() => reportChanges(true), REFRESH_INTERVAL_MS);
   });
 
   return () => {
