@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { listAccessibilityViolations } from './support/accessibility';
-import { openExplore, openTab } from './support/browsing';
+import { getPhotoTiles, openExplore, openTab } from './support/browsing';
 import { expect, test } from './support/fixtures';
 import { getButton, openLibrary } from './support/library';
+import { linkAccount } from './support/linkAccount';
 import { stackPhotos } from './support/stack';
 import { getInfoPanel, openExplorePhoto, startExploreSlideshow } from './support/viewer';
 
@@ -35,7 +36,12 @@ const SCREENS: Record<string, (page: Page) => Promise<unknown>> = {
     await getInfoPanel(page).getByText('Aperture').waitFor();
   },
   Slideshow: startExploreSlideshow,
-  Library: (page) => openLibrary(page),
+  async Library(page) {
+    await page.goto('/');
+    await linkAccount(page, 'Flickr', 'Field Notes');
+    await openLibrary(page, 'Field Notes');
+    await getPhotoTiles(page).first().waitFor();
+  },
   Uploads: (page) => openSettingsPage(page, /^Uploads/),
   'Offline storage': (page) => openSettingsPage(page, /^Offline storage/),
 };

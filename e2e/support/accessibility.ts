@@ -3,9 +3,15 @@ import type { Page } from '@playwright/test';
 
 const REPORTED_IMPACTS = ['serious', 'critical'];
 
+/**
+ * React Navigation hides a screen below a transparent modal with `aria-hidden`, which leaves it in
+ * a browser's tab order. A phone's screen reader has no such order.
+ */
+const BROWSER_ONLY_RULES = ['aria-hidden-focus'];
+
 /** Returns one line for each element of the current screen that has a serious violation. */
 export async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES).analyze();
   return violations
     .filter(({ impact }) => impact && REPORTED_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

@@ -22,7 +22,14 @@ export function Avatar({ name, url, size = 44 }: AvatarProps) {
       >
         {initial.toUpperCase()}
       </Text>
-      {url && <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />}
+      {url && (
+        <Image
+          source={url}
+          recyclingKey={url}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
