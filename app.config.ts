@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { withGradleProperties, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import colors from './src/config/colors.json';
@@ -19,6 +19,14 @@ const withAsyncStorageLimit: ConfigPlugin = (baseConfig) =>
       { type: 'property', key, value: String(ASYNC_STORAGE_LIMIT_MB) },
     ];
     return gradleConfig;
+  });
+
+/** With a source map, Hermes omits over 1 MB of debug information. Android writes one by default. */
+const withIosSourceMap: ConfigPlugin = (baseConfig) =>
+  withXcodeProject(baseConfig, (xcodeConfig) => {
+    const sourceMapPath = '"$(TARGET_TEMP_DIR)/main.jsbundle.map"';
+    xcodeConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return xcodeConfig;
   });
 
 const config: ExpoConfig = {
@@ -89,4 +97,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAsyncStorageLimit(config);
+export default withIosSourceMap(withAsyncStorageLimit(config));
