@@ -17,6 +17,7 @@ from lightstack.database import get_current_time
 from lightstack.extensions import db
 from lightstack.media.files import get_media_cache
 from lightstack.runtime import get_runtime
+from lightstack.staging import remove_account_files
 
 logger = structlog.get_logger()
 
@@ -51,7 +52,7 @@ def save_account(user_id: str | None, service: Service, identity: RemoteIdentity
 
 
 def remove_account(account: AccountSnapshot) -> None:
-    """Delete the account, the rows that refer to it, and its user once that has no account."""
+    """Delete the account, its rows and files, and its user once that has no account."""
     if account.status == "active" and not _is_grant_shared(account):
         _revoke_grant(account)
     db.session.get(User, account.user_id, with_for_update=True)
@@ -59,6 +60,7 @@ def remove_account(account: AccountSnapshot) -> None:
     has_account = exists().where(LinkedAccount.user_id == User.id)
     db.session.execute(delete(User).where(User.id == account.user_id, ~has_account))
     db.session.commit()
+    remove_account_files(account.id)
     get_media_cache().delete_account(account.id)
 
 

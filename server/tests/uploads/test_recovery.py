@@ -154,6 +154,18 @@ def test_removed_account_receives_nothing(
     assert flickr.list_uploads() == []
 
 
+def test_removing_an_account_deletes_only_its_staged_files(
+    uploads: UploadClient, owner: AccountClient, link_account: LinkAccount, settings: Settings
+) -> None:
+    UploadClient(link_account("flickr", SECONDARY_LOGIN_ID)).submit()
+    other_paths = list(settings.upload_directory.iterdir())
+    uploads.submit()
+
+    owner.send("DELETE", f"/accounts/{owner.id}")
+
+    assert list(settings.upload_directory.iterdir()) == other_paths
+
+
 def test_missing_staged_file_fails_so_that_the_app_resends(
     app: Flask, uploads: UploadClient, settings: Settings
 ) -> None:
