@@ -1,5 +1,6 @@
 """Schemathesis sends valid and invalid requests for every operation in `openapi.json`."""
 
+import os
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
 from typing import Any
@@ -19,9 +20,10 @@ from dev.production.accounts import Session, link_account
 from dev.production.commands import MAX_REQUEST_LINE_BYTES, SERVER_DIRECTORY
 from dev.production.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from dev.production.topology import Topology, TopologyOptions, run_topology
+from lightstack.connectors.media_urls import ORIGINAL
 from tests.support.image_files import build_image
 
-EXAMPLE_COUNT = 12
+EXAMPLE_COUNT = int(os.environ.get("SCHEMA_EXAMPLE_COUNT", "20"))
 JPEG = build_image()
 UNREACHABLE_LIMIT = "1000000"
 OPTIONS = TopologyOptions(
@@ -98,6 +100,8 @@ def apply_existing_resources(case: schemathesis.Case[Any], caller: Caller) -> bo
     existing_id = caller.existing_ids.get(case.path.split("/")[1])
     if existing_id and "id" in case.path_parameters:
         case.path_parameters["id"] = existing_id
+        if "variant" in case.path_parameters:
+            case.path_parameters["variant"] = ORIGINAL
         return True
     if isinstance(case.body, dict) and "file" in case.body:
         form: dict[str, Any] = case.body

@@ -3,13 +3,15 @@
 from collections.abc import Callable, Iterator
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import replace
+from urllib.error import HTTPError
+from urllib.request import Request, urlopen
 
 import httpx2
 import pytest
 from sqlalchemy import make_url
 
 from dev.production.accounts import link_account
-from dev.production.processes import wait_until
+from dev.production.processes import WAIT_TIMEOUT_SECONDS, wait_until
 from dev.production.topology import Topology, TopologyOptions, run_topology
 from dev.simulators.server import LOOPBACK_HOST
 from fault_tests.support.resource_limits import limit_api_file_size
@@ -21,7 +23,7 @@ from tests.support.image_files import build_image
 DEFAULT_POSTGRESQL_PORT = 5432
 FREE_DISK_BYTES = 2 * 1024 * 1024
 SMALL_JPEG = build_image()
-LARGE_JPEG = SMALL_JPEG + bytes(4 * FREE_DISK_BYTES)
+LARGE_JPEG = SMALL_JPEG + bytes(16 * FREE_DISK_BYTES)
 OPTIONS = TopologyOptions(
     api_process_count=1, worker_count=1, settings={"UPLOAD_LEASE_SECONDS": "10"}
 )
@@ -78,6 +80,18 @@ def test_full_disk_gives_503(topology: Topology, client: httpx2.Client) -> None:
         response = post_upload(client, LARGE_JPEG)
 
     assert_unavailable(response, "no room for uploads")
+
+
+def test_refusal_reaches_a_client_that_reads_only_after_sending(
+    topology: Topology, client: httpx2.Client
+) -> None:
+    """`urllib`, unlike httpx2, gives up when the server closes the connection during a write."""
+    request = client.build_request("POST", "/uploads", files={"file": LARGE_JPEG})
+    urllib_request = Request(str(request.url), request.read(), dict(request.headers))
+    urllib_request.add_header("Idempotency-Key", "large")
+
+    with limit_api_file_size(topology, FREE_DISK_BYTES), pytest.raises(HTTPError, match="503"):
+        urlopen(urllib_request, timeout=WAIT_TIMEOUT_SECONDS)
 
 
 def test_full_disk_leaves_no_partial_file(topology: Topology, client: httpx2.Client) -> None:

@@ -1,9 +1,9 @@
 from collections.abc import Mapping
 
-from flask import request
+from flask import Response, request
 from flask_smorest import Blueprint
 
-from lightstack.accounts.auth import require_account
+from lightstack.accounts.auth import get_token_account_id, require_account
 from lightstack.schemas import AccountQuerySchema
 from lightstack.staging import translate_disk_errors
 from lightstack.uploads import schemas, tickets
@@ -15,6 +15,7 @@ from lightstack.uploads.tasks import enqueue_upload
 
 MAX_BODY_SIZE_BYTES = MAX_FILE_SIZE_BYTES + 1024 * 1024
 MAX_FORM_PART_COUNT = 32
+DISCARD_CHUNK_BYTES = 64 * 1024
 
 blueprint = Blueprint("uploads", __name__)
 blueprint.ARGUMENTS_PARSER = MultipartParser()
@@ -30,6 +31,18 @@ def admit_request_body() -> None:
         raise create_too_large_error()
     request.max_content_length = MAX_BODY_SIZE_BYTES
     request.max_form_parts = MAX_FORM_PART_COUNT
+
+
+@blueprint.after_request
+def discard_unread_body(response: Response) -> Response:
+    """Closing a socket with unread data resets it, and the client or proxy loses the refusal.
+
+    A guest's body and an oversized one are not worth receiving for that.
+    """
+    if get_token_account_id() and 0 < (request.content_length or 0) <= MAX_BODY_SIZE_BYTES:
+        while request.input_stream.read(DISCARD_CHUNK_BYTES):
+            pass
+    return response
 
 
 @blueprint.post("/uploads")
