@@ -1,6 +1,7 @@
 """The standard photo list and its `extras`. Numbers and strings are mixed as Flickr mixes them."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 
 from dev.simulators.flickr.call import Call
 from dev.simulators.flickr.envelope import Payload, wrap_content
@@ -19,6 +20,8 @@ from dev.simulators.flickr.text import clean_tag, encode_description, is_machine
 
 ICON_FIELDS = {"iconserver": SERVER, "iconfarm": FARM}
 SHORT_PAGE_OMISSION_COUNT = 3
+# Under load, the simulator would otherwise take the CPU from the server that is being measured.
+EXTRAS_CACHE_SIZE = 1024
 
 
 def build_photo_page(call: Call, photos: Sequence[Photo], maximum_size: int = 500) -> Payload:
@@ -64,14 +67,20 @@ def get_taken_date(photo: Photo) -> str:
 
 
 def build_extras(call: Call, photo: Photo, extra_names: Sequence[str]) -> Payload:
+    available = _build_available_extras(photo, call.base_url)
+    return {key: value for name in extra_names for key, value in available.get(name, {}).items()}
+
+
+@lru_cache(maxsize=EXTRAS_CACHE_SIZE)
+def _build_available_extras(photo: Photo, base_url: str) -> dict[str, Payload]:
     available = _build_metadata_extras(photo)
     for size in list_sizes(photo):
         available[f"url_{size.extra_name}"] = {
-            f"url_{size.extra_name}": size.build_url(call.base_url),
+            f"url_{size.extra_name}": size.build_url(base_url),
             f"height_{size.extra_name}": size.height,
             f"width_{size.extra_name}": str(size.width),
         }
-    return {key: value for name in extra_names for key, value in available.get(name, {}).items()}
+    return available
 
 
 def _build_metadata_extras(photo: Photo) -> dict[str, Payload]:
