@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'nativewind',
+  'exifreader',
   'fast-check',
   'pure-rand',
 ];
