@@ -16,7 +16,7 @@ export function RemoteImage({ url, accountId, itemId, pixelSize, ...props }: Rem
       recyclingKey={itemId ?? url}
       transition={FADE_DURATION_MS}
       cachePolicy="memory-disk"
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       {...props}
     />
