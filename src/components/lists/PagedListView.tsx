@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { ListCell } from './ListCell';
 import { QueryErrorState } from './QueryErrorState';
 
 /** The next page loads while this many screens of content remain. */
@@ -54,6 +55,7 @@ export function PagedListView<Row>({
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={<PagedListFooter list={list} />}
       onEndReached={list.nextPageError ? undefined : list.loadNextPage}
