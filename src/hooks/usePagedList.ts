@@ -5,16 +5,22 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
 
 import { useServices } from '../context/ServicesContext';
 import { createTransportError, getErrorMessage } from '../services/api/apiError';
-import { FIRST_PAGE_TOKEN, mergePages, type Page, type PageRequest } from '../services/api/paging';
+import {
+  FIRST_PAGE_TOKEN,
+  getMergedItems,
+  type Page,
+  type PageRequest,
+} from '../services/api/paging';
 import { logCacheError } from '../services/offline/logCacheError';
 import { useToast } from './useToast';
 
 const SYNC_POLL_INTERVAL_MS = 2000;
+const NO_PAGES: Page<never>[] = [];
 
 export type PagedList<Item> = {
   items: Item[];
@@ -77,7 +83,7 @@ export function usePagedList<Item extends { id: string }>({
   const refresh = useFirstPageRefresh(queryKey, fetchValidPage);
 
   const { data, hasNextPage, fetchNextPage, refetch, isFetching } = query;
-  const items = useMemo(() => mergePages(data?.pages ?? []), [data]);
+  const items = getMergedItems(data?.pages ?? NO_PAGES);
   const nextPageError = query.isFetchNextPageError && !isFetching ? query.error : null;
   const loadNextPage = useCallback(() => {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

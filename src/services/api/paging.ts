@@ -36,3 +36,11 @@ export function mergePages<Item extends { id: string }>(pages: Page<Item>[]): It
   }
   return [...itemsById.values()];
 }
+
+const mergedItemsByPages = new WeakMap<Page<unknown>[], unknown[]>();
+
+/** `mergePages`, run once for each `pages` array however many components show that list. */
+export function getMergedItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  if (!mergedItemsByPages.has(pages)) mergedItemsByPages.set(pages, mergePages(pages));
+  return mergedItemsByPages.get(pages) as Item[];
+}
