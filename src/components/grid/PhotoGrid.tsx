@@ -1,7 +1,9 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
+import { useGridRows } from '../../hooks/grid/useGridRows';
+import { useGridScroll } from '../../hooks/grid/useGridScroll';
 import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useViewedPhotoListener } from '../../hooks/photos/useViewedPhoto';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -9,7 +11,7 @@ import { useGridRowHeight } from '../../hooks/useGridRowHeight';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { RecentPhotoSource, RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Photo } from '../../types/api';
-import { getPhotoRows, getPhotoRowsByMonth, type GridRow } from '../../utils/gridRows';
+import type { GridRow } from '../../utils/gridRows';
 import { TILE_GAP } from '../../utils/justifiedRows';
 import { PagedListView } from '../lists/PagedListView';
 import type { EmptyStateProps } from '../ui/EmptyState';
@@ -28,18 +30,17 @@ type PhotoGridProps = {
 export function PhotoGrid({ source, empty, header }: PhotoGridProps) {
   const list = usePhotoList(source);
   const navigation = useAppNavigation();
-  const listRef = useRef<FlashListRef<GridRow>>(null);
-  const [rowWidth, onLayout] = useMeasuredWidth();
+  const [rowWidth, measureWidth] = useMeasuredWidth();
   const targetHeight = useGridRowHeight();
+  const hasMonthHeadings = source.kind === 'photos';
+  const rows = useGridRows(list.items, { rowWidth, targetHeight, hasMonthHeadings });
+  const { listRef, revealPhoto, recordAnchor } = useGridScroll(rows, rowWidth);
+  useViewedPhotoListener(source, revealPhoto);
 
-  const rows = useMemo(() => {
-    const getRows = source.kind === 'photos' ? getPhotoRowsByMonth : getPhotoRows;
-    return getRows(list.items, { rowWidth, targetHeight });
-  }, [list.items, source.kind, rowWidth, targetHeight]);
-
-  useViewedPhotoListener(source, (photoId) => {
-    if (listRef.current) scrollToPhoto(listRef.current, rows, photoId);
-  });
+  function handleLayout(event: LayoutChangeEvent): void {
+    recordAnchor();
+    measureWidth(event);
+  }
 
   const openPhoto = useCallback(
     (photo: Photo) => navigation.push('Viewer', { source, photoId: photo.id }),
@@ -51,7 +52,7 @@ export function PhotoGrid({ source, empty, header }: PhotoGridProps) {
   );
 
   return (
-    <View className="flex-1" onLayout={onLayout}>
+    <View className="flex-1" onLayout={handleLayout}>
       <PagedListView
         // A new source starts at the top, with no tile recycled from the previous one.
         key={JSON.stringify(source)}
@@ -90,13 +91,4 @@ function GridRowView({ row, onPress }: { row: GridRow; onPress: (photo: Photo) =
       ))}
     </View>
   );
-}
-
-function scrollToPhoto(list: FlashListRef<GridRow>, rows: GridRow[], photoId: string): void {
-  const index = rows.findIndex(
-    (row) => row.kind === 'photos' && row.tiles.some((tile) => tile.item.id === photoId),
-  );
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const isVisible = index >= startIndex && index <= endIndex;
-  if (index >= 0 && !isVisible) void list.scrollToIndex({ index, viewPosition: 0.5 });
 }
