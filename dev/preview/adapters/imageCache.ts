@@ -1,7 +1,8 @@
 import type { ImageCache } from '../../../src/device/imageCache';
 
-/** In a browser expo-image uses the HTTP cache, which a page can neither measure nor clear. */
+/** In a browser expo-image uses the HTTP cache, which a page cannot read, measure or clear. */
 export const previewImageCache: ImageCache = {
+  findFileUri: async () => null,
   getByteCount: async () => 0,
   clear: async () => {},
 };

@@ -9,6 +9,11 @@ const CACHE_DIRECTORY_NAME =
   Platform.OS === 'ios' ? 'com.hackemist.SDImageCache' : 'image_manager_disk_cache';
 
 export const nativeImageCache: ImageCache = {
+  async findFileUri(url) {
+    const path = await Image.getCachePathAsync(url);
+    return path === null ? null : `file://${path}`;
+  },
+
   async getByteCount() {
     const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
     return directory.exists ? (directory.size ?? 0) : 0;
