@@ -9,6 +9,8 @@ export function useActiveAccount(): Account | null {
   return useAccount(useStore(useServices().accountStore.store, (state) => state.activeAccountId));
 }
 
-export function useSetActiveAccount(): (accountId: string) => Promise<void> {
-  return useServices().accountStore.setActiveAccount;
+/** The switch is immediate. If it cannot be stored, it lasts until the next launch. */
+export function useSetActiveAccount(): (accountId: string) => void {
+  const { accountStore } = useServices();
+  return (accountId) => void accountStore.setActiveAccount(accountId).catch(console.warn);
 }

@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../services/api/apiError';
 import { queryKeys } from '../../services/api/queryKeys';
 import type { Account, ServiceId } from '../../types/api';
 import { useToast } from '../useToast';
+import { useRemoveSupersededAccounts } from './useRemoveSupersededAccounts';
 
 const LINK_FILTER = { mutationKey: ['linkAccount'], status: 'pending' } as const;
 
@@ -22,6 +23,7 @@ export function useLinkAccount(): AccountLinker {
   const { accountService } = useServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
+  const removeSupersededAccounts = useRemoveSupersededAccounts();
   const [linkingService = null] = useMutationState({
     filters: LINK_FILTER,
     select: (mutation) => (mutation.state.variables as LinkRequest).service,
@@ -42,6 +44,7 @@ export function useLinkAccount(): AccountLinker {
       showToast(describeResult(result));
       if (!('account' in result)) return null;
       void queryClient.invalidateQueries({ queryKey: queryKeys.account(result.account.id) });
+      await removeSupersededAccounts(result.account);
       return result.account;
     } catch (error) {
       showToast(getErrorMessage(error));

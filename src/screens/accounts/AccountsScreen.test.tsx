@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '../../../dev/fake-server/records';
 import { pressButton } from '../../../dev/test-support/pressButton';
-import { renderApp } from '../../../dev/test-support/renderApp';
+import { renderApp, type RenderedApp } from '../../../dev/test-support/renderApp';
 import { renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
 import { queryKeys } from '../../services/api/queryKeys';
 
@@ -86,4 +86,48 @@ test('signing out deletes the account’s cached data', async () => {
   expect(services.queryClient.getQueriesData({ queryKey })).toEqual([]);
   expect(clearImageCache).toHaveBeenCalled();
   expect([...device.keyValueStore.values.values()].join()).not.toContain('client proof');
+});
+
+test('opening an account makes it the active one', async () => {
+  const { services } = await renderApp({
+    route: { name: 'Accounts' },
+    data: { accounts: [FIELD_NOTES, STUDIO] },
+  });
+
+  await pressButton('Studio, Flickr, Signed in');
+
+  expect(services.accountStore.store.getState().activeAccountId).toBe(STUDIO.id);
+});
+
+describe('when the server issues a new id for an expired account', () => {
+  const purgedStudio = { ...EXPIRED_STUDIO, id: 'purged-account' };
+  const options = {
+    route: { name: 'Accounts' },
+    data: { accounts: [purgedStudio] },
+  } satisfies Parameters<typeof renderApp>[0];
+
+  async function signInAgain({ device }: RenderedApp): Promise<void> {
+    device.signInBrowser.openSignIn.mockResolvedValue('lightstack://link?authorizationCode=Studio');
+    await pressButton('Sign in again');
+    await screen.findByText('Signed in to Studio again');
+  }
+
+  test('the new account replaces it', async () => {
+    const app = await renderApp(options);
+
+    await signInAgain(app);
+
+    await waitFor(() => expect(screen.getAllByTestId('account-row')).toHaveLength(1));
+    expect(screen.getByRole('button', { name: 'Studio, Flickr, Signed in' })).toBeOnTheScreen();
+  });
+
+  test('its pending uploads are not deleted', async () => {
+    const app = await renderUploadApp(options);
+    await app.enqueuePhotos({ accountId: purgedStudio.id });
+
+    await signInAgain(app);
+
+    expect(screen.getAllByTestId('account-row')).toHaveLength(2);
+    expect(app.listJobs()).toHaveLength(1);
+  });
 });

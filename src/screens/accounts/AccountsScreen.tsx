@@ -8,12 +8,14 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAccounts } from '../../hooks/accounts/useAccounts';
+import { useOpenLibrary } from '../../hooks/library/useOpenLibrary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Account } from '../../types/api';
 
 export function AccountsScreen() {
   const navigation = useAppNavigation();
   const accounts = useAccounts();
+  const openLibrary = useOpenLibrary();
   // The account outlives `isOpen`, so that the sheet keeps its text while it slides away.
   const [signOut, setSignOut] = useState<{ account: Account; isOpen: boolean } | null>(null);
   const addAction = { label: 'Add account', onPress: () => navigation.navigate('AddAccount') };
@@ -34,7 +36,7 @@ export function AccountsScreen() {
             <AccountRow
               key={account.id}
               account={account}
-              onOpen={() => navigation.push('Library', { accountId: account.id })}
+              onOpen={() => openLibrary(account.id)}
               onSignOut={() => setSignOut({ account, isOpen: true })}
             />
           ))}

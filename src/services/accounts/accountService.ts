@@ -11,6 +11,7 @@ import {
   startLink,
 } from './accountRequests';
 import type { AccountStore } from './accountStore';
+import { isSameIdentity } from './identity';
 import type { ServiceCatalog } from './serviceCatalog';
 
 export type LinkResult =
@@ -82,16 +83,11 @@ export function createAccountService({
   }
 
   async function storeLink(account: Account, sessionToken: string): Promise<LinkResult> {
-    const previousAccount = listAccounts().find(({ id }) => id === account.id);
+    const previousAccount = listAccounts().find((other) => isSameIdentity(other, account));
     await accountStore.saveAccount(account, sessionToken);
-    if (previousAccount) {
-      return {
-        outcome: previousAccount.status === 'active' ? 'alreadyLinked' : 'repaired',
-        account,
-      };
-    }
-    await accountStore.setActiveAccount(account.id);
-    return { outcome: 'added', account };
+    if (previousAccount?.id !== account.id) await accountStore.setActiveAccount(account.id);
+    if (!previousAccount) return { outcome: 'added', account };
+    return { outcome: previousAccount.status === 'active' ? 'alreadyLinked' : 'repaired', account };
   }
 
   return {

@@ -83,7 +83,7 @@ export function createAccountStore({ keyValueStore, secureStorage }: Dependencie
       for (const record of await recordStore.loadAll()) {
         const sessionToken = await secureStorage.getItem(record.tokenRef);
         sessionTokens.set(record.id, sessionToken);
-        // A backup restores the records but not their tokens.
+        // Secure storage can lose a token, as when Android's keystore is reset.
         const status = sessionToken === null ? 'expired' : record.account.status;
         records.set(record.id, { ...record, account: { ...record.account, status } });
       }

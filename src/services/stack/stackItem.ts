@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Account, Album, Photo } from '../../types/api';
+import { isSameIdentity } from '../accounts/identity';
 import { privacySchema, serviceIdSchema } from '../storage/apiEnums';
 
 const commonSchema = z.object({
@@ -68,12 +69,11 @@ export function createStackItem(target: StackTarget, context: ItemContext): Stac
   return { ...common, kind: 'photo', thumbUrl, largeUrl, width, height, takenAt, privacy, isOwn };
 }
 
-/** Returns the linked account that has the identity which marked `item`. */
+/** Returns the newest linked account that has the identity which marked `item`. */
 export function findItemAccount(item: StackItem, accounts: Account[]): Account | undefined {
-  return accounts.find(
-    ({ service, remoteUserId }) =>
-      service === item.service && remoteUserId === item.account?.remoteUserId,
-  );
+  if (!item.account) return undefined;
+  const identity = { service: item.service, remoteUserId: item.account.remoteUserId };
+  return accounts.findLast((account) => isSameIdentity(account, identity));
 }
 
 /** Builds the record that the viewer needs. Tags, caption and location come with the details. */

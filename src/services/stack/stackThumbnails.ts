@@ -4,6 +4,7 @@ import type { Network } from '../../device/network';
 import type { Account } from '../../types/api';
 import type { GetImageRequest } from '../api/imageRequest';
 import { downloadImage } from '../files/downloadImage';
+import { logCacheError } from '../offline/logCacheError';
 import { findItemAccount, type StackItem } from './stackItem';
 import type { StackStore } from './stackStore';
 
@@ -63,7 +64,7 @@ export function createStackThumbnails(dependencies: Dependencies) {
 
   /** Repairs the directory, then saves missing thumbnails now and on each reconnection. */
   function start(): () => void {
-    void repairThumbnails().then(saveMissingThumbnails);
+    void repairThumbnails().catch(logCacheError).then(saveMissingThumbnails);
     return network.subscribe(({ isConnected }) => {
       if (isConnected) void saveMissingThumbnails();
     });
