@@ -1,9 +1,11 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Photo, PhotoDetails, PhotoEdit, PhotoEditResult } from '../../types/api';
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
 import type { Page } from '../api/paging';
 import { queryKeys } from '../api/queryKeys';
+
+const SEARCHED_FIELDS: (keyof PhotoEdit)[] = ['title', 'caption', 'tags', 'location'];
 
 export function sendPhotoEdit(
   api: ApiClient,
@@ -16,7 +18,7 @@ export function sendPhotoEdit(
 
 /**
  * Shows a saved edit everywhere. Lists are patched in place, because refetching costs one service
- * call for each loaded page; only the albums and groups whose contents changed are refetched.
+ * call for each loaded page; only those whose members may have changed are refetched.
  */
 export function applyEditToCache(
   queryClient: QueryClient,
@@ -29,11 +31,19 @@ export function applyEditToCache(
     { queryKey: queryKeys.photoLists(accountId) },
     (data) => data && { ...data, pages: data.pages.map((page) => replacePhoto(page, photo)) },
   );
+  for (const queryKey of listStaleQueryKeys(accountId, edit)) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
 
+function listStaleQueryKeys(accountId: string | null, edit: PhotoEdit): QueryKey[] {
   const albumIds = [...(edit.addAlbumIds ?? []), ...(edit.removeAlbumIds ?? [])];
   const groupIds = [...(edit.addGroupIds ?? []), ...(edit.removeGroupIds ?? [])];
   const haveAlbumsChanged = albumIds.length > 0 || edit.newAlbumTitles !== undefined;
-  const staleKeys = [
+  const affectsSearch = SEARCHED_FIELDS.some((field) => field in edit);
+  return [
+    ...(affectsSearch ? [[...queryKeys.photoLists(accountId), { kind: 'search' }]] : []),
+    ...(groupIds.length > 0 ? [queryKeys.groupList(accountId)] : []),
     ...(haveAlbumsChanged ? [queryKeys.albumLists(accountId)] : []),
     ...albumIds.flatMap((albumId) => [
       queryKeys.album(accountId, albumId),
@@ -44,7 +54,6 @@ export function applyEditToCache(
       queryKeys.photoList({ kind: 'group', accountId, groupId }),
     ]),
   ];
-  for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
 function replacePhoto(page: Page<Photo>, photo: Photo): Page<Photo> {

@@ -27,6 +27,10 @@ describe('parseTags', () => {
     ['  many   spaces ,, ', ['many spaces']],
     ['Bridge, bridge, BRIDGE', ['Bridge']],
     ['Sa\u0303o Paulo, São Paulo', ['São Paulo']],
+    ['12" vinyl, 7" single', ['12 vinyl', '7 single']],
+    ['"Route 66" diner', ['Route 66', 'diner']],
+    ['sea\tsky', ['sea', 'sky']],
+    ['\u200e#sea \u200b#sky,\ufeff', ['sea', 'sky']],
     [' , # ""', []],
   ])('reads %j as %j', (text, expectedTags) => {
     expect(parseTags(text)).toEqual(expectedTags);
@@ -58,7 +62,10 @@ describe('isTagInputComplete', () => {
   test.each([
     ['sea,', true],
     ['東京、', true],
+    ['sea, sky, sand', true],
+    ['12" vinyl,', true],
     ['New ', false],
+    ['"Washington, D.C."', false],
     ['"Washington,', false],
     ['"Washington, D.C.",', true],
   ])('for %j is %s', (text, expected) => {

@@ -1,21 +1,24 @@
+import { normalizeTypedText } from '../../utils/typedText';
+
 /** Straight, typographic, German and French quotes, and CJK corner brackets. */
 const QUOTES = '"“”„«»「」';
-const SEPARATORS = ',;\\n\\r，、；،';
-const QUOTED_TAG_PATTERN = new RegExp(`[${QUOTES}]([^${QUOTES}]*)[${QUOTES}]`);
+const SEPARATORS = ',;\\n\\r\\t，、；،';
+/** After a digit, a quote is an inch mark: `12" vinyl`. */
+const OPENING_QUOTE = `(?<!\\d)[${QUOTES}]`;
+const OPENING_QUOTE_PATTERN = new RegExp(OPENING_QUOTE);
+const QUOTED_TAG_PATTERN = new RegExp(`${OPENING_QUOTE}([^${QUOTES}]*)[${QUOTES}]`, 'g');
 const QUOTE_PATTERN = new RegExp(`[${QUOTES}]`, 'g');
 const SEPARATOR_PATTERN = new RegExp(`[${SEPARATORS}]`);
-const TRAILING_SEPARATOR_PATTERN = new RegExp(`[${SEPARATORS}]\\s*$`);
 const HASHTAG_START_PATTERN = /\s(?=[#＃])/;
 
 /**
- * Splits typed or pasted text into tags. Commas, semicolons, line breaks and a `#` that starts a
- * word separate tags. Spaces do not, unless the text uses Flickr's form: `paris "new york"`.
+ * Splits typed or pasted text into tags. Commas, semicolons, tabs, line breaks and a `#` that
+ * starts a word separate tags. Spaces do not, except in Flickr's form: `paris "new york"`.
  */
 export function parseTags(text: string): string[] {
   // With one capture group, `split` alternates unquoted and quoted parts.
-  const parts = text.normalize('NFC').split(QUOTED_TAG_PATTERN);
-  const unquotedText = parts.filter((_, index) => index % 2 === 0).join('');
-  const isSpaceSeparated = parts.length > 1 && !SEPARATOR_PATTERN.test(unquotedText);
+  const parts = normalizeTypedText(text).split(QUOTED_TAG_PATTERN);
+  const isSpaceSeparated = parts.length > 1 && !SEPARATOR_PATTERN.test(getUnquotedText(text));
   const tags = parts.flatMap((part, index) => {
     if (index % 2 === 1) return [part];
     return isSpaceSeparated
@@ -28,10 +31,10 @@ export function parseTags(text: string): string[] {
   );
 }
 
-/** Whether `text` ends with a separator outside quotes, so that its tags can become chips. */
+/** Whether `text` has a separator outside quotes and no open quote, so that it can become chips. */
 export function isTagInputComplete(text: string): boolean {
-  const quoteCount = text.match(QUOTE_PATTERN)?.length ?? 0;
-  return quoteCount % 2 === 0 && TRAILING_SEPARATOR_PATTERN.test(text);
+  const unquotedText = getUnquotedText(text);
+  return SEPARATOR_PATTERN.test(unquotedText) && !OPENING_QUOTE_PATTERN.test(unquotedText);
 }
 
 /** Appends each of `addedTags` that is not yet present in any letter case. */
@@ -44,6 +47,10 @@ export function mergeTags(tags: string[], addedTags: string[]): string[] {
     mergedTags.push(tag);
   }
   return mergedTags;
+}
+
+function getUnquotedText(text: string): string {
+  return text.replace(QUOTED_TAG_PATTERN, '');
 }
 
 function getTagKey(tag: string): string {
