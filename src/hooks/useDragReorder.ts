@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { clampValue } from '../utils/zoomGeometry';
+
 const AUTO_SCROLL_INTERVAL_MS = 16;
 const MAX_AUTO_SCROLL_STEP = 40;
 
@@ -104,8 +106,4 @@ export function getRowShift(
 ): number {
   if (index > startIndex && index <= targetIndex) return -1;
   return index < startIndex && index >= targetIndex ? 1 : 0;
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }

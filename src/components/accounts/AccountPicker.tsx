@@ -6,10 +6,18 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { AccountSheet, type AccountChoice } from './AccountSheet';
 
-type AccountPickerProps = AccountChoice & { title?: string; hasManagementRows?: boolean };
+type AccountPickerProps = AccountChoice & {
+  title?: string;
+  hasManagementRows?: boolean;
+  isNameVisible?: boolean;
+};
 
 /** A header pill that names the selected account and opens a sheet to choose another. */
-export function AccountPicker({ title = 'Choose account', ...props }: AccountPickerProps) {
+export function AccountPicker({
+  title = 'Choose account',
+  isNameVisible = true,
+  ...props
+}: AccountPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { displayName, avatarUrl, status } = props.selectedAccount;
 
@@ -23,9 +31,11 @@ export function AccountPicker({ title = 'Choose account', ...props }: AccountPic
       >
         <View className="flex-row items-center gap-1.5 rounded-full bg-surface py-1 pl-1 pr-3">
           <Avatar name={displayName} url={avatarUrl} size={28} />
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
-            {displayName}
-          </Text>
+          {isNameVisible && (
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
+              {displayName}
+            </Text>
+          )}
           {status !== 'active' && <Icon name="alert-circle" size={16} color="on-highlight" />}
           <Icon name="chevron-down" size={14} />
         </View>

@@ -1,12 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useAccounts } from '../../hooks/accounts/useAccounts';
 import { useActiveAccount, useSetActiveAccount } from '../../hooks/accounts/useActiveAccount';
 import { AccountPicker } from './AccountPicker';
+
+/** At the default text size. In a narrower window the name would truncate the screen's title. */
+const MIN_WIDTH_FOR_NAME = 375;
 
 /** Shows and switches the active account. A guest sees nothing. */
 export function AccountSwitcher() {
   const accounts = useAccounts();
   const activeAccount = useActiveAccount();
   const setActiveAccount = useSetActiveAccount();
+  const { width, fontScale } = useWindowDimensions();
   if (!activeAccount) return null;
 
   return (
@@ -15,6 +21,7 @@ export function AccountSwitcher() {
       accounts={accounts}
       selectedAccount={activeAccount}
       onSelect={(account) => setActiveAccount(account.id)}
+      isNameVisible={width / fontScale >= MIN_WIDTH_FOR_NAME}
       hasManagementRows
     />
   );

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useThemeColors } from '../../hooks/useThemeColors';
@@ -9,13 +9,16 @@ import { Text } from '../ui/Text';
 
 const ASPECT_RATIO = 5 / 3;
 const MAX_HEIGHT = 340;
+/** Keeps the next section in view on a phone in landscape. */
+const MAX_WINDOW_FRACTION = 0.45;
 
 type ExploreCardProps = { cover: Photo | undefined; onPress: () => void };
 
 export function ExploreCard({ cover, onPress }: ExploreCardProps) {
   const colors = useThemeColors();
   const [width, onLayout] = useMeasuredWidth();
-  const height = Math.min(width / ASPECT_RATIO, MAX_HEIGHT);
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.min(width / ASPECT_RATIO, MAX_HEIGHT, windowHeight * MAX_WINDOW_FRACTION);
   return (
     <Pressable
       role="button"

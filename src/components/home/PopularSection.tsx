@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
+import { useExploreSource } from '../../hooks/photos/useExploreSource';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { PhotoSource } from '../../services/photos/photoSource';
+import { useLayout } from '../../hooks/useLayout';
 import type { Photo } from '../../types/api';
 import { getDisplayTitle } from '../../utils/titles';
 import { PhotoImage } from '../photos/PhotoImage';
@@ -10,13 +12,16 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { CardRow } from './CardRow';
 
 const CARD_COUNT = 8;
-const CARD_SIZE = 132;
+const COMPACT_CARD_SIZE = 132;
+const WIDE_CARD_SIZE = 200;
 
-type PopularSectionProps = { source: PhotoSource; photos: Photo[]; isLoading: boolean };
-
-/** A row of Explore's photos, each of which opens the viewer on `source`. */
-export function PopularSection({ source, photos, isLoading }: PopularSectionProps) {
+/** A row of Explore's photos. `excludedPhoto` is one that the screen already shows. */
+export function PopularSection({ excludedPhoto }: { excludedPhoto?: Photo }) {
   const navigation = useAppNavigation();
+  const source = useExploreSource();
+  const { items, status } = usePhotoList(source);
+  const photos = items.filter(({ id }) => id !== excludedPhoto?.id);
+  const isLoading = status === 'pending';
   if (photos.length === 0 && !isLoading) return null;
 
   return (
@@ -45,12 +50,10 @@ export function PopularSection({ source, photos, isLoading }: PopularSectionProp
 }
 
 function Card({ photo }: { photo?: Photo }) {
+  const size = useLayout() === 'compact' ? COMPACT_CARD_SIZE : WIDE_CARD_SIZE;
   return (
-    <View
-      className="overflow-hidden rounded-2xl bg-surface"
-      style={{ width: CARD_SIZE, height: CARD_SIZE }}
-    >
-      {photo && <PhotoImage photo={photo} width={CARD_SIZE} height={CARD_SIZE} />}
+    <View className="overflow-hidden rounded-2xl bg-surface" style={{ width: size, height: size }}>
+      {photo && <PhotoImage photo={photo} width={size} height={size} />}
     </View>
   );
 }

@@ -1,18 +1,20 @@
 import { View } from 'react-native';
 
 import { useAccounts } from '../../hooks/accounts/useAccounts';
-import { useSetActiveAccount } from '../../hooks/accounts/useActiveAccount';
+import { useOpenLibrary } from '../../hooks/library/useOpenLibrary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { AccountCard } from './AccountCard';
 import { CardRow } from './CardRow';
+import { SourceCard } from './SourceCard';
+import { SourceIcon } from './SourceIcon';
 
 export function SourcesSection() {
   const navigation = useAppNavigation();
   const accounts = useAccounts();
-  const setActiveAccount = useSetActiveAccount();
+  const openLibrary = useOpenLibrary();
 
   if (accounts.length === 0) {
     return (
@@ -31,11 +33,6 @@ export function SourcesSection() {
     );
   }
 
-  const openAccount = (accountId: string): void => {
-    void setActiveAccount(accountId);
-    navigation.push('Library', { accountId });
-  };
-
   return (
     <>
       <SectionHeader
@@ -49,8 +46,17 @@ export function SourcesSection() {
       />
       <CardRow>
         {accounts.map((account) => (
-          <AccountCard key={account.id} account={account} onPress={() => openAccount(account.id)} />
+          <AccountCard key={account.id} account={account} onPress={() => openLibrary(account.id)} />
         ))}
+        <SourceCard
+          title="Add a source"
+          subtitle="Link an account"
+          onPress={() => navigation.push('AddAccount')}
+        >
+          <View className="flex-1 items-center justify-center rounded-2xl bg-surface">
+            <SourceIcon name="add" />
+          </View>
+        </SourceCard>
       </CardRow>
     </>
   );

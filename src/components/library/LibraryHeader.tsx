@@ -34,13 +34,13 @@ export function LibraryHeader({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function switchAccount({ id }: Account): void {
-    void setActiveAccount(id);
+    setActiveAccount(id);
     onSwitchAccount?.(id);
   }
 
   function openSearch(): void {
     // "Me" in Search means the active account.
-    void setActiveAccount(account.id);
+    setActiveAccount(account.id);
     navigation.navigate('Tabs', { screen: 'SearchTab' });
   }
 

@@ -7,13 +7,13 @@ import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
 import { getNextMonthStart } from '../../utils/months';
 import { PhotoGrid } from '../grid/PhotoGrid';
-import { GroupList } from '../groups/GroupList';
 import { StatusBanners } from '../lists/StatusBanners';
 import { CategoryTabs } from '../ui/CategoryTabs';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { AlbumsTab } from './AlbumsTab';
 import { ContactsTab } from './ContactsTab';
+import { GroupsTab } from './GroupsTab';
 import { LibraryHeader } from './LibraryHeader';
 import { listTabs, type LibraryTab } from './libraryTabs';
 import { PhotosTab } from './PhotosTab';
@@ -29,11 +29,6 @@ const NO_FAVOURITES: EmptyStateProps = {
   icon: 'heart-outline',
   title: 'No favourites yet',
   message: 'Open someone’s photo and choose Favourite to keep it here.',
-};
-const NO_GROUPS: EmptyStateProps = {
-  icon: 'people-outline',
-  title: 'No groups yet',
-  message: 'Groups that you join appear here. Find public ones in Explore.',
 };
 
 /** Everything that one account holds, in the tabs that its service has. */
@@ -79,7 +74,7 @@ function AccountLibrary({ account, onBack, onSwitchAccount }: AccountLibraryProp
       {source?.kind === 'favourites' && <PhotoGrid source={source} empty={NO_FAVOURITES} />}
       {source?.kind === 'contacts' && <ContactsTab accountId={accountId} source={source} />}
       {tab === 'albums' && <AlbumsTab accountId={accountId} />}
-      {tab === 'groups' && <GroupList source={{ accountId }} empty={NO_GROUPS} />}
+      {tab === 'groups' && <GroupsTab accountId={accountId} />}
     </View>
   );
 }

@@ -27,6 +27,8 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
   const { items, totalCount, isSyncing } = usePhotoList(source);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [newestPhoto] = usePhotoList({ kind: 'photos', accountId: account.id }).items;
+  // An account that was empty when it was linked has no photo from before then.
+  const firstAddedAt = account.firstAddedAt ?? account.addedAt;
 
   function selectMonth(selectedMonth: Date | null): void {
     setIsPickerOpen(false);
@@ -53,7 +55,7 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
       {isSyncing && <SyncProgress foundCount={totalCount ?? items.length} noun="photo" />}
       <View className="flex-1">
         <PhotoGrid source={source} empty={empty} />
-        {capabilities?.monthJump && account.firstAddedAt && newestPhoto?.addedAt && (
+        {capabilities?.monthJump && newestPhoto?.addedAt && (
           <View className="absolute right-4 top-0.5">
             <Chip
               icon="calendar-outline"
@@ -66,7 +68,7 @@ export function PhotosTab({ account, source, month, onMonthChange }: PhotosTabPr
             />
             <MonthPickerSheet
               isOpen={isPickerOpen}
-              firstAddedAt={account.firstAddedAt}
+              firstAddedAt={firstAddedAt}
               lastAddedAt={newestPhoto.addedAt}
               selectedMonth={month}
               onSelect={selectMonth}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useMapAdapter } from '../../hooks/useMapAdapter';
 import { useNearMe } from '../../hooks/useNearMe';
@@ -8,6 +8,8 @@ import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { CoordinateFields } from './CoordinateFields';
+
+const MAP_WINDOW_FRACTION = 0.33;
 
 type LocationPickerProps = {
   pin: Coordinates | null;
@@ -20,12 +22,13 @@ type LocationPickerProps = {
 export function LocationPicker({ pin, onPinChange, radiusKm }: LocationPickerProps) {
   const { MapView } = useMapAdapter();
   const nearMe = useNearMe(onPinChange);
+  const mapHeight = useWindowDimensions().height * MAP_WINDOW_FRACTION;
   const instruction = MapView ? 'Tap the map to drop a pin' : 'Enter a position';
 
   return (
     <View className="gap-1">
       {MapView ? (
-        <View className="h-52 overflow-hidden rounded-2xl">
+        <View className="overflow-hidden rounded-2xl" style={{ height: mapHeight }}>
           <MapView pin={pin} radiusKm={radiusKm} onPinChange={onPinChange} />
         </View>
       ) : (

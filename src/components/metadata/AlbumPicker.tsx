@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useAllAlbums } from '../../hooks/library/useCompleteLists';
+import { isListLoading, useAllAlbums } from '../../hooks/library/useCompleteLists';
 import type { AlbumReference } from '../../services/photos/metadataSchema';
+import { includesId, listSelectedFirst, toggleItem } from '../../utils/selection';
 import { getDisplayTitle } from '../../utils/titles';
 import { PickerList } from '../pickers/PickerList';
-import { includesId, listSelectedFirst, toggleItem } from '../../utils/selection';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { AlbumRow } from './AlbumRow';
@@ -18,7 +18,7 @@ type AlbumPickerProps = {
   onNewTitlesChange: (titles: string[]) => void;
 };
 
-/** Chooses any number of albums. Filter text that names no album is offered as a new one. */
+/** Chooses any number of albums. Once all have loaded, a name that none has can be created. */
 export function AlbumPicker({
   accountId,
   albums,
@@ -37,7 +37,7 @@ export function AlbumPicker({
 
   const renderNewAlbums = (filterText: string) => (
     <View>
-      {isTitleAvailable(filterText) && (
+      {!isListLoading(list) && isTitleAvailable(filterText) && (
         <ListRow
           leading={<IconTile icon="add" />}
           title={`Create “${filterText}”`}

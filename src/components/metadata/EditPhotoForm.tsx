@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useEditForm } from '../../hooks/metadata/useEditForm';
@@ -12,23 +12,28 @@ import { Button } from '../ui/Button';
 import { DiscardSheet } from './DiscardSheet';
 import { MetadataFields } from './MetadataFields';
 
+export const PREVIEW_WINDOW_FRACTION = 0.24;
+
 export function EditPhotoForm({ accountId, photo }: { accountId: string; photo: PhotoDetails }) {
   const form = useEditForm(accountId, photo);
   const isAccountActive = useAccount(accountId)?.status === 'active';
   const keyboardHeight = useKeyboardHeight();
+  const previewHeight = useWindowDimensions().height * PREVIEW_WINDOW_FRACTION;
 
   return (
     <View className="flex-1" style={{ paddingBottom: keyboardHeight }}>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-4" keyboardShouldPersistTaps="handled">
-        <Thumbnail
-          url={photo.largeUrl}
-          accountId={accountId}
-          itemId={photo.id}
-          className="h-40 rounded-2xl"
-        />
+        <View style={{ height: previewHeight }}>
+          <Thumbnail
+            url={photo.largeUrl}
+            accountId={accountId}
+            itemId={photo.id}
+            className="flex-1 rounded-2xl"
+          />
+        </View>
         <MetadataFields control={form.control} accountId={accountId} fields={METADATA_FIELDS} />
       </ScrollView>
-      <View className="gap-2 px-4 pb-3 pt-2">
+      <View className="gap-2 border-t border-border px-4 py-3">
         <ExpiredAccountBanner
           accountId={accountId}
           message="Your changes are kept until you sign in."

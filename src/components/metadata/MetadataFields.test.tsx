@@ -55,6 +55,16 @@ describe('albums', () => {
     expect(listEdits()).toEqual([{ addAlbumIds: [`flickr:album-${index}`] }]);
   });
 
+  test('no new album is offered while the existing ones load', async () => {
+    const { server } = await renderEditScreen({}, { albums });
+    server.addFault({ kind: 'stall', path: '/albums' });
+    await pressButton('Albums, None');
+
+    await changeField('Find or create an album', 'Album 700');
+
+    expect(screen.queryByRole('button', { name: /^Create/ })).toBeNull();
+  });
+
   test('the name of an existing album is not offered as a new one', async () => {
     await renderEditScreen({}, { albums });
     await pressButton('Albums, None');

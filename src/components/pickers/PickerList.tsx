@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { isListLoading } from '../../hooks/library/useCompleteLists';
 import type { PagedList } from '../../hooks/usePagedList';
 import { getErrorMessage } from '../../services/api/apiError';
 import { filterByName } from '../../utils/filterByName';
@@ -33,7 +34,7 @@ export function PickerList<Item extends { id: string }>({
   const trimmedText = filterText.trim();
   const items = filterByName(list.items, trimmedText, getName);
   const error = list.status === 'error' ? list.error : list.nextPageError;
-  const isLoading = !error && (list.status === 'pending' || list.hasNextPage || list.isSyncing);
+  const isLoading = isListLoading(list);
   const retry = list.nextPageError ? list.loadNextPage : list.retry;
 
   return (

@@ -64,7 +64,7 @@ export function SearchFilters({ account, criteria, onChange, isDisabled }: Searc
           )}
         </View>
       </ScrollView>
-      <Text variant="caption" className="px-4">
+      <Text variant="caption" numberOfLines={2} className="px-4">
         {account
           ? `Searching Flickr as ${account.displayName}`
           : 'Sign in to Flickr to search your own or your contacts’ photos.'}

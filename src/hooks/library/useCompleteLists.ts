@@ -27,6 +27,12 @@ function useCompleteList<Item extends { id: string }>({
   return list;
 }
 
+/** Whether more items will arrive without a retry. */
+export function isListLoading(list: PagedList<unknown>): boolean {
+  const hasFailed = list.status === 'error' || Boolean(list.nextPageError);
+  return !hasFailed && (list.status === 'pending' || list.hasNextPage || list.isSyncing);
+}
+
 export function useAllAlbums(accountId: string, isEnabled = true): PagedList<Album> {
   const { api } = useServices();
   return useCompleteList({

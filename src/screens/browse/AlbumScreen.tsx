@@ -1,32 +1,44 @@
 import { useMemo } from 'react';
 
 import { AlbumActions } from '../../components/albums/AlbumActions';
+import { CollectionHeader } from '../../components/browse/CollectionHeader';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
 import { StatusBanners } from '../../components/lists/StatusBanners';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAlbum } from '../../hooks/photos/useCollections';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import type { ScreenProps } from '../../navigation/types';
 import { getDisplayTitle } from '../../utils/titles';
 
 export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
   const { accountId, albumId } = route.params;
-  const { data: album } = useAlbum(accountId, albumId);
+  const query = useAlbum(accountId, albumId);
   const source = useMemo(
     () => ({ kind: 'album', accountId, albumId }) as const,
     [accountId, albumId],
   );
+  const hasListFailed = usePhotoList(source).status === 'error';
+  const title = query.data ? getDisplayTitle(query.data) : 'Album';
 
   return (
     <Screen>
-      <ScreenHeader title={album ? getDisplayTitle(album) : 'Album'} onBack={navigation.goBack}>
+      <ScreenHeader title={title} onBack={navigation.goBack}>
         <SlideshowButton source={source} />
       </ScreenHeader>
       <StatusBanners accountId={accountId} />
       <PhotoGrid
         source={source}
-        header={album && <AlbumActions album={album} />}
+        header={
+          <CollectionHeader
+            query={query}
+            hasListFailed={hasListFailed}
+            errorMessage="This album’s details didn’t load."
+          >
+            {(album) => <AlbumActions album={album} />}
+          </CollectionHeader>
+        }
         empty={{
           icon: 'albums-outline',
           title: 'This album is empty',

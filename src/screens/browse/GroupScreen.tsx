@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { CollectionHeader } from '../../components/browse/CollectionHeader';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
 import { StatusBanners } from '../../components/lists/StatusBanners';
@@ -7,32 +8,42 @@ import { ProfileSummary } from '../../components/photos/ProfileSummary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useGroup } from '../../hooks/photos/useCollections';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import type { ScreenProps } from '../../navigation/types';
 import { formatGroupSummary } from '../../utils/summaries';
 
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
   const { accountId, groupId } = route.params;
-  const { data: group } = useGroup(accountId, groupId);
+  const query = useGroup(accountId, groupId);
   const source = useMemo(
     () => ({ kind: 'group', accountId, groupId }) as const,
     [accountId, groupId],
   );
+  const hasListFailed = usePhotoList(source).status === 'error';
 
   return (
     <Screen>
-      <ScreenHeader title={group?.name ?? 'Group'} onBack={navigation.goBack}>
+      <ScreenHeader title={query.data?.name ?? 'Group'} onBack={navigation.goBack}>
         <SlideshowButton source={source} />
       </ScreenHeader>
       <StatusBanners accountId={accountId} />
       <PhotoGrid
         source={source}
         header={
-          <ProfileSummary
-            name={group?.name ?? ''}
-            avatarUrl={group?.iconUrl ?? null}
-            summary={group ? formatGroupSummary(group) : ''}
-            description={group?.description ?? ''}
-          />
+          <CollectionHeader
+            query={query}
+            hasListFailed={hasListFailed}
+            errorMessage="This group’s details didn’t load."
+          >
+            {(group) => (
+              <ProfileSummary
+                name={group.name}
+                avatarUrl={group.iconUrl}
+                summary={formatGroupSummary(group)}
+                description={group.description}
+              />
+            )}
+          </CollectionHeader>
         }
         empty={{
           icon: 'people-outline',

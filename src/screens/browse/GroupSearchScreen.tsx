@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { GroupList } from '../../components/groups/GroupList';
 import { StatusBanners } from '../../components/lists/StatusBanners';
@@ -10,6 +10,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { usePublicBrowsingAccount } from '../../hooks/photos/usePublicBrowsingAccount';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
+import { normalizeSearchText } from '../../utils/typedText';
 
 export function GroupSearchScreen({ navigation }: ScreenProps<'GroupSearch'>) {
   return <GroupSearchView onBack={navigation.goBack} />;
@@ -24,7 +25,7 @@ export function GroupSearchView({ onBack }: { onBack?: () => void }) {
 
   const searchGroups = (text: string): void => {
     setTypedText(text);
-    setSearchText(text.trim());
+    setSearchText(normalizeSearchText(text));
   };
 
   return (
@@ -41,9 +42,9 @@ export function GroupSearchView({ onBack }: { onBack?: () => void }) {
         />
       </View>
       {searchText === '' ? (
-        <View className="px-4">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-4 pb-16">
           <TopicSuggestions onSelect={searchGroups} isDisabled={isOffline} />
-        </View>
+        </ScrollView>
       ) : (
         <GroupList
           key={searchText}

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { AlbumGrid } from '../../components/albums/AlbumGrid';
+import { CollectionHeader } from '../../components/browse/CollectionHeader';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
 import { StatusBanners } from '../../components/lists/StatusBanners';
@@ -9,6 +10,7 @@ import { CategoryTabs, type CategoryTab } from '../../components/ui/CategoryTabs
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAlbumList, usePerson } from '../../hooks/photos/useCollections';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import type { ScreenProps } from '../../navigation/types';
 import { formatPersonSummary } from '../../utils/summaries';
 
@@ -21,28 +23,38 @@ const TABS: CategoryTab<PersonTab>[] = [
 
 export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
   const { accountId, personId } = route.params;
-  const { data: person } = usePerson(accountId, personId);
+  const query = usePerson(accountId, personId);
   const [tab, setTab] = useState<PersonTab>('photos');
   const source = useMemo(
     () => ({ kind: 'photos', accountId, ownerId: personId }) as const,
     [accountId, personId],
   );
+  const photoList = usePhotoList(source);
+  const title = query.data?.name ?? photoList.items[0]?.ownerName ?? 'Photographer';
 
   const header = (
     <>
-      <ProfileSummary
-        name={person?.name ?? ''}
-        avatarUrl={person?.avatarUrl ?? null}
-        summary={person ? formatPersonSummary(person) : ''}
-        description={person?.description ?? ''}
-      />
+      <CollectionHeader
+        query={query}
+        hasListFailed={photoList.status === 'error'}
+        errorMessage="This profile didn’t load."
+      >
+        {(person) => (
+          <ProfileSummary
+            name={person.name}
+            avatarUrl={person.avatarUrl}
+            summary={formatPersonSummary(person)}
+            description={person.description}
+          />
+        )}
+      </CollectionHeader>
       <CategoryTabs tabs={TABS} selectedKey={tab} onSelect={setTab} />
     </>
   );
 
   return (
     <Screen>
-      <ScreenHeader title={person?.name ?? 'Photographer'} onBack={navigation.goBack}>
+      <ScreenHeader title={title} onBack={navigation.goBack}>
         {tab === 'photos' && <SlideshowButton source={source} />}
       </ScreenHeader>
       <StatusBanners accountId={accountId} />

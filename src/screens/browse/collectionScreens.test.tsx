@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAlbum, buildGroup, buildPerson, buildPhoto } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
 
 const album = buildAlbum(1, { count: 1 });
@@ -59,4 +60,32 @@ test('a deleted album says that it is no longer available', async () => {
   await renderApp({ route: { name: 'Album', params: { accountId: null, albumId: album.id } } });
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+describe.each([
+  { route: personRoute, path: '/people/{id}', expectedText: 'Ohio' },
+  {
+    route: { name: 'Group', params: { accountId: null, groupId: group.id } },
+    path: '/groups/{id}',
+    expectedText: /^120 members/,
+  },
+  {
+    route: { name: 'Album', params: { accountId: null, albumId: album.id } },
+    path: '/albums/{id}',
+    expectedText: 'Add to stack',
+  },
+] as const)('when only $path fails', ({ route, path, expectedText }) => {
+  test('Try again loads the details above the photos', async () => {
+    const { server } = await renderApp({
+      route,
+      data: { ...data, people: [buildPerson({ location: 'Ohio' })] },
+      prepare: (environment) => environment.server.addFault({ kind: 'html', status: 500, path }),
+    });
+    await screen.findByText(/didn’t load\.$/);
+    server.clearFaults();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
 });

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { QueryErrorState } from '../../components/lists/QueryErrorState';
-import { EditPhotoForm } from '../../components/metadata/EditPhotoForm';
+import { EditPhotoForm, PREVIEW_WINDOW_FRACTION } from '../../components/metadata/EditPhotoForm';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -29,10 +29,11 @@ export function EditPhotoScreen({ route }: ScreenProps<'EditPhoto'>) {
 }
 
 function FormSkeleton() {
+  const previewHeight = useWindowDimensions().height * PREVIEW_WINDOW_FRACTION;
   return (
     <Skeleton>
       <View className="gap-2.5 px-4">
-        <View className="h-40 rounded-2xl bg-surface" />
+        <View className="rounded-2xl bg-surface" style={{ height: previewHeight }} />
         <View className="h-16 rounded-xl bg-surface" />
         <View className="h-16 rounded-xl bg-surface" />
         <View className="h-20 rounded-xl bg-surface" />

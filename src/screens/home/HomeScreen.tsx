@@ -32,8 +32,7 @@ export function HomeScreen() {
 function TiledHomeView() {
   const navigation = useAppNavigation();
   const activeAccount = useActiveAccount();
-  const exploreSource = useExploreSource();
-  const { items: explorePhotos, status } = usePhotoList(exploreSource);
+  const explorePhotos = usePhotoList(useExploreSource()).items;
   const cover = explorePhotos.find(isLandscape) ?? explorePhotos[0];
   const isStackEmpty = useStackItems().length === 0;
 
@@ -47,11 +46,7 @@ function TiledHomeView() {
         <ExploreCard cover={cover} onPress={() => navigation.push('Explore')} />
         <SourcesSection />
         {!isStackEmpty && <StackSection />}
-        <PopularSection
-          source={exploreSource}
-          photos={explorePhotos.filter((photo) => photo !== cover)}
-          isLoading={status === 'pending'}
-        />
+        <PopularSection excludedPhoto={cover} />
         <View className="px-4">
           <SectionHeader title="Discover" />
           <ListRow

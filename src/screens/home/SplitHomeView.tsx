@@ -17,7 +17,7 @@ export function SplitHomeView() {
   const pane = selectedPane === 'library' && accountId === null ? 'explore' : selectedPane;
 
   const selectAccount = (id: string): void => {
-    void setActiveAccount(id);
+    setActiveAccount(id);
     setSelectedPane('library');
   };
 

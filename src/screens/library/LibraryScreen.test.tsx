@@ -10,6 +10,7 @@ import {
   getOwnerFields,
 } from '../../../dev/fake-server/records';
 import { defineRoute } from '../../../dev/fake-server/route';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
 import type { Account } from '../../types/api';
 
@@ -73,6 +74,32 @@ test('choosing a month requests the photos added before its end', async () => {
       added_before: new Date(2026, 1).toISOString(),
     }),
   );
+});
+
+test('a month after the newest photo cannot be chosen', async () => {
+  await renderLibrary(FIELD_NOTES);
+
+  await pressButton('Jump to a month');
+
+  expect(await screen.findByRole('radio', { name: 'May 2026' })).toBeEnabled();
+  expect(screen.getByRole('radio', { name: 'June 2026' })).toBeDisabled();
+});
+
+test('an account that was empty when linked offers the months since then', async () => {
+  await renderLibrary(buildAccount({ firstAddedAt: null, addedAt: '2026-03-15T12:00:00Z' }));
+
+  await pressButton('Jump to a month');
+
+  expect(await screen.findByRole('radio', { name: 'March 2026' })).toBeEnabled();
+});
+
+test('an account without groups leads to the group search', async () => {
+  await renderLibrary(FIELD_NOTES);
+  await pressButton('Groups', 'tab');
+
+  await pressButton('Find groups');
+
+  expect(await screen.findByLabelText('Search Flickr groups')).toBeOnTheScreen();
 });
 
 test('the album filter finds the last of 700 albums', async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_POSITION } from '../../../dev/fake-device/location';
 import type { FakeServer } from '../../../dev/fake-server/createFakeServer';
 import { buildAccount, buildContact, buildPhoto } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
 
 const route = { name: 'Tabs', params: { screen: 'SearchTab' } } as const;
@@ -10,10 +11,6 @@ const route = { name: 'Tabs', params: { screen: 'SearchTab' } } as const;
 async function submitKeyword(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Search Flickr'), text);
   await fireEvent(screen.getByLabelText('Search Flickr'), 'submitEditing');
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function expectLastSearch(server: FakeServer, expectedQuery: Record<string, string>) {
@@ -28,6 +25,20 @@ test('a keyword shows the matching photos', async () => {
   await submitKeyword(' bridge ');
 
   expect(await screen.findByRole('button', { name: 'Old bridge' })).toBeOnTheScreen();
+});
+
+test('a pasted hashtag is searched as a word', async () => {
+  const { server } = await renderApp({ route });
+
+  await submitKeyword('#bridge\u200b');
+
+  await expectLastSearch(server, { q: 'bridge' });
+});
+
+test('an expired account is offered a new sign-in', async () => {
+  await renderApp({ route, data: { accounts: [buildAccount({ status: 'expired' })] } });
+
+  expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
 });
 
 test.each(['Me', 'My contacts'])('"%s" is disabled for a guest', async (name) => {

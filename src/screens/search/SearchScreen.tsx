@@ -1,22 +1,21 @@
-import { useMemo, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ExpiredAccountBanner } from '../../components/accounts/ExpiredAccountBanner';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
-import { RecentSearchList } from '../../components/search/RecentSearchList';
 import { SearchFilters } from '../../components/search/SearchFilters';
-import { TopicSuggestions } from '../../components/search/TopicSuggestions';
+import { SearchSuggestions } from '../../components/search/SearchSuggestions';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
-import { useRecentSearches } from '../../hooks/accounts/useRecentSearches';
-import { usePublicBrowsingAccount } from '../../hooks/photos/usePublicBrowsingAccount';
+import {
+  usePublicBrowsingAccount,
+  usePublicServiceAccount,
+} from '../../hooks/photos/usePublicBrowsingAccount';
+import { usePhotoSearch } from '../../hooks/search/usePhotoSearch';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import type { SearchCriteria } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
-
-const EMPTY_CRITERIA: SearchCriteria = { text: '', area: null, owner: 'anyone' };
 
 export function SearchScreen() {
   const account = usePublicBrowsingAccount();
@@ -26,41 +25,30 @@ export function SearchScreen() {
 
 function AccountSearch({ account }: { account: Account | null }) {
   const accountId = account?.id ?? null;
+  const linkedAccountId = usePublicServiceAccount()?.id ?? null;
   const isOffline = useIsOffline();
-  const { searches, addSearch, clearSearches } = useRecentSearches(accountId);
-  const [typedText, setTypedText] = useState('');
-  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
-  const source = useMemo(
-    () => ({ kind: 'search', accountId, criteria }) as const,
-    [accountId, criteria],
-  );
-  const hasCriteria = criteria.text !== '' || criteria.area !== null || criteria.owner !== 'anyone';
-
-  const searchPhotos = (changes: Partial<SearchCriteria>): void => {
-    const text = (changes.text ?? typedText).trim();
-    setTypedText(text);
-    setCriteria({ ...criteria, ...changes, text });
-    if (text !== '') void addSearch(text);
-  };
+  const search = usePhotoSearch(accountId);
+  const submitText = (text: string): void => search.submitSearch({ text });
 
   return (
     <Screen>
       <ScreenHeader title="Search">
-        {hasCriteria && !isOffline && <SlideshowButton source={source} />}
+        {search.source && !isOffline && <SlideshowButton source={search.source} />}
       </ScreenHeader>
-      <View className="max-w-form px-4">
+      {!isOffline && <ExpiredAccountBanner accountId={linkedAccountId} className="mx-4 mb-2.5" />}
+      <View className="px-4">
         <SearchField
           label="Search Flickr"
-          value={typedText}
-          onChangeText={setTypedText}
-          onSubmit={(text) => searchPhotos({ text })}
+          value={search.typedText}
+          onChangeText={search.setTypedText}
+          onSubmit={submitText}
           isDisabled={isOffline}
         />
       </View>
       <SearchFilters
         account={account}
-        criteria={criteria}
-        onChange={searchPhotos}
+        criteria={search.criteria}
+        onChange={search.submitSearch}
         isDisabled={isOffline}
       />
       {isOffline && (
@@ -70,29 +58,19 @@ function AccountSearch({ account }: { account: Account | null }) {
           message="You’re offline. Your stack and saved photos still work."
         />
       )}
-      {!isOffline && hasCriteria && (
+      {!isOffline && search.source && (
         <PhotoGrid
-          source={source}
+          source={search.source}
           empty={{
             icon: 'search-outline',
             title: 'No photos found',
             message: 'Try another word, a wider area or a different owner.',
-            action: { label: 'Clear search', onPress: () => searchPhotos(EMPTY_CRITERIA) },
+            action: { label: 'Clear search', onPress: search.clearSearch },
           }}
         />
       )}
-      {!isOffline && !hasCriteria && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="max-w-form px-4 pb-6"
-        >
-          <RecentSearchList
-            searches={searches}
-            onSelect={(text) => searchPhotos({ text })}
-            onClear={() => void clearSearches()}
-          />
-          <TopicSuggestions onSelect={(text) => searchPhotos({ text })} />
-        </ScrollView>
+      {!isOffline && !search.source && (
+        <SearchSuggestions accountId={accountId} onSelect={submitText} />
       )}
     </Screen>
   );

@@ -1,5 +1,7 @@
 import { ScrollView } from 'react-native';
 
+import { SourceIcon } from '../../components/home/SourceIcon';
+import { AccountSummary } from '../../components/settings/AccountSummary';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
@@ -12,31 +14,29 @@ export function SettingsScreen() {
   return (
     <Screen isNarrow>
       <ScreenHeader title="Settings" />
-      <ScrollView contentContainerClassName="px-4 pb-6">
+      <ScrollView contentContainerClassName="gap-1 px-4 pb-16">
+        <AccountSummary />
         <ListRow
-          icon="person-circle-outline"
+          leading={<SourceIcon name="person-circle" />}
           title="Accounts"
           subtitle="Flickr, cloud storage and social networks"
           value={accountCount === 0 ? 'None' : String(accountCount)}
-          hasDivider
           onPress={() => navigation.push('Accounts')}
         />
         <ListRow
-          icon="cloud-upload-outline"
+          leading={<SourceIcon name="cloud-upload" />}
           title="Uploads"
           subtitle="Progress, retries and Wi-Fi only"
-          hasDivider
           onPress={() => navigation.push('Uploads')}
         />
         <ListRow
-          icon="download-outline"
+          leading={<SourceIcon name="download" />}
           title="Offline storage"
           subtitle="Saved albums and cache size"
-          hasDivider
           onPress={() => navigation.push('OfflineStorage')}
         />
         <ListRow
-          icon="information-circle-outline"
+          leading={<SourceIcon name="information-circle" />}
           title="About"
           subtitle="Version and privacy"
           onPress={() => navigation.push('About')}

@@ -7,6 +7,7 @@ import {
   buildPhoto,
   buildPhotos,
 } from '../../../dev/fake-server/records';
+import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
 import { loadServices } from '../../../dev/test-support/testServices';
 import type { StackTarget } from '../../services/stack/stackItem';
@@ -27,10 +28,6 @@ function renderStack(targets: StackTarget[], accounts: Account[] = []) {
 
 function getTitles({ services }: Awaited<ReturnType<typeof renderStack>>) {
   return services.stack.store.getState().items.map((item) => item.title);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty stack says how to fill it', async () => {
