@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { openExplore, openTab } from './support/browsing';
 import { expect, test } from './support/fixtures';
+import { seedStack } from './support/seedStack';
 import { getStackItems, stackPhotos } from './support/stack';
 import { dragBy } from './support/touch';
 
@@ -49,6 +50,39 @@ test('a dragged item keeps its new position after a restart', async ({ page }) =
 
   await relaunchOnStack(page);
   await expect(getStackItems(page)).toContainText([second, third, first]);
+});
+
+test.describe('a stack of 2,000 items', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/');
+    await seedStack(page, 2000);
+    await relaunchOnStack(page);
+    await expect(getStackItems(page).first()).toContainText('Photo 1');
+  });
+
+  test('scrolls to its end with a bounded number of rows', async ({ page }) => {
+    await getStackItems(page).first().hover();
+
+    await page.mouse.wheel(0, 2000 * ROW_HEIGHT);
+
+    await expect(page.getByText('Photo 2000', { exact: true })).toBeInViewport();
+    expect(await getStackItems(page).count()).toBeLessThan(60);
+  });
+
+  test('scrolls while a dragged item rests at the edge, and drops it there', async ({ page }) => {
+    const getTitle = (index: number) => page.getByText(`Photo ${index}`, { exact: true });
+    await page.getByTestId('drag-handle-flickr:photo-1').hover();
+    await page.mouse.down();
+
+    await page.mouse.move(360, 720, { steps: 10 });
+    await expect(getTitle(2)).toBeHidden();
+    await page.mouse.move(360, 400, { steps: 5 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('button', { name: /^Photo 1,/ })).toBeInViewport();
+    await relaunchOnStack(page);
+    await expect(getStackItems(page).first()).toContainText('Photo 2');
+  });
 });
 
 test('the stack shows its thumbnails after a restart without a network', async ({

@@ -13,6 +13,7 @@ test('accounts', async ({ page, getSimulator }) => {
   await linkAccount(page, 'Flickr', 'Studio');
   await linkAccount(page, 'Dropbox', 'Field Notes');
   await linkAccount(page, 'Flickr', 'Field Notes');
+  await captureScreen(page, 'home');
 
   await openLibrary(page, 'Studio');
   await getSimulator('flickr').revokeTokens('studio');
