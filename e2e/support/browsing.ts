@@ -11,7 +11,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 
 export async function openExplore(page: Page): Promise<void> {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Explore', exact: true }).tap();
+  await page.getByRole('button', { name: /^Explore, / }).tap();
   await expect(getPhotoTiles(page).first()).toBeVisible();
 }
 

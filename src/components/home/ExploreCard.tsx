@@ -7,6 +7,7 @@ import type { Photo } from '../../types/api';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui/Text';
 
+const SUBTITLE = 'Today’s most interesting photos';
 const ASPECT_RATIO = 5 / 3;
 const MAX_HEIGHT = 340;
 /** Keeps the next section in view on a phone in landscape. */
@@ -22,7 +23,7 @@ export function ExploreCard({ cover, onPress }: ExploreCardProps) {
   return (
     <Pressable
       role="button"
-      aria-label="Explore"
+      aria-label={`Explore, ${SUBTITLE}`}
       onPress={onPress}
       onLayout={onLayout}
       className="mx-4 justify-end overflow-hidden rounded-2xl bg-toast active:opacity-80"
@@ -39,7 +40,7 @@ export function ExploreCard({ cover, onPress }: ExploreCardProps) {
           Explore
         </Text>
         <Text variant="secondary" color="white">
-          Today’s most interesting photos
+          {SUBTITLE}
         </Text>
       </View>
     </Pressable>

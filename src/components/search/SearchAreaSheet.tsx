@@ -17,7 +17,7 @@ type SearchAreaSheetProps = SearchAreaFormProps & { isOpen: boolean; onClose: ()
 
 export function SearchAreaSheet({ isOpen, onClose, ...formProps }: SearchAreaSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Where" isContentDraggable={false}>
+    <Sheet isOpen={isOpen} onClose={onClose} title="Location" isContentDraggable={false}>
       <SearchAreaForm {...formProps} />
     </Sheet>
   );

@@ -37,7 +37,7 @@ export function SearchFilters({ account, criteria, onChange, isDisabled }: Searc
       >
         <Chip
           icon={area ? 'location' : 'location-outline'}
-          label={area ? `${area.radiusKm} km` : 'Where'}
+          label={area ? `${area.radiusKm} km` : 'Location'}
           accessibilityLabel={area ? `Location, within ${area.radiusKm} km` : 'Location'}
           isSelected={area !== null}
           isDisabled={isDisabled}

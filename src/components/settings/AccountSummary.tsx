@@ -22,7 +22,7 @@ export function AccountSummary() {
       ) : (
         <Image
           source={require('../../../assets/icon.png')}
-          alt=""
+          accessibilityLabel=""
           style={{ width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: 16 }}
         />
       )}

@@ -19,7 +19,7 @@ test('a guest is offered Add account', async () => {
 test('the Explore tile opens the public photos', async () => {
   await renderApp();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Explore' }));
+  await fireEvent.press(await screen.findByRole('button', { name: /^Explore, / }));
 
   expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
 });

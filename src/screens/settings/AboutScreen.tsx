@@ -22,7 +22,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         <View className="items-center gap-1 pb-6 pt-4">
           <Image
             source={require('../../../assets/icon.png')}
-            alt=""
+            accessibilityLabel=""
             style={{ width: 88, height: 88, borderRadius: 20 }}
           />
           <Text variant="title" className="pt-2">
