@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPhoto, buildPhotos } from '../../dev/fake-server/records';
 import { createGridLayout, updateGridLayout } from './gridRows';
