@@ -1,6 +1,5 @@
 """Fills the cache from a service."""
 
-import threading
 from functools import cache
 from pathlib import Path
 
@@ -15,10 +14,7 @@ from lightstack.media.cache import MediaCache, MediaKey
 from lightstack.runtime import get_settings
 
 JPEG_SIGNATURE = b"\xff\xd8\xff"
-MAX_CONCURRENT_DECODE_COUNT = 2
 
-# A decoded HEIC takes hundreds of megabytes, and a grid asks for dozens at once.
-_decode_slots = threading.BoundedSemaphore(MAX_CONCURRENT_DECODE_COUNT)
 _open_cache = cache(MediaCache)
 
 
@@ -56,7 +52,6 @@ def detect_mime_type(path: Path) -> str:
 
 def _render_thumbnail(original_path: Path, max_edge: int) -> bytes:
     try:
-        with _decode_slots:
-            return create_thumbnail(original_path, max_edge)
+        return create_thumbnail(original_path, max_edge)
     except InvalidImageError as error:
         raise NotFoundError("This photo can't be displayed.", detail=str(error)) from error
