@@ -67,7 +67,9 @@ def edit_photo(_query: object, body: dict[str, Any], id: str) -> Response:
 def move_photo(_query: object, location: Coordinates, id: str) -> None:
     """Set the location with one service call, for a pin that was moved before an upload."""
     caller = identify_caller()
-    editor = caller.get_role(LocationEditor, caller.capabilities.edit)
+    upload = caller.capabilities.upload
+    has_upload_location = upload is not None and "location" in upload.fields
+    editor = caller.get_role(LocationEditor, caller.capabilities.edit or has_upload_location)
     remote_id = caller.parse_id(id)
     caller.write(lambda account: editor.set_location(account, remote_id, location))
 
