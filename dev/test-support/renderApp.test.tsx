@@ -6,7 +6,7 @@ import { renderApp } from './renderApp';
 test('navigates from Home to the photos of the fake server', async () => {
   await renderApp();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Explore' }));
+  await userEvent.press(screen.getByRole('button', { name: /^Explore, / }));
 
   expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
 });

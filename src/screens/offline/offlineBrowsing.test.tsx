@@ -155,7 +155,7 @@ describe('offline', () => {
     await renderApp({ prepare: ({ device }) => device.network.setState(OFFLINE) });
 
     expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Explore' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Explore, / })).toBeNull();
   });
 
   test('the viewer shows the details that it had loaded', async () => {
