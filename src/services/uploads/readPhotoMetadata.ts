@@ -1,4 +1,6 @@
-import ExifReader, { type ExpandedTags } from 'exifreader';
+import { createReader, type ExpandedTags } from 'exifreader/core';
+import { allFormats } from 'exifreader/formats';
+import * as groups from 'exifreader/groups';
 
 import type { Coordinates } from '../../types/coordinates';
 import { MAX_DEGREES } from '../../utils/coordinates';
@@ -28,25 +30,22 @@ export const NO_METADATA: PhotoMetadata = {
 
 type ReadPrefix = (byteCount: number) => Promise<Uint8Array>;
 
+// The package's default entry would add an XML parser to the bundle.
+const reader = createReader({ formats: allFormats, groups: [groups.exif, groups.gps] });
+
 /** Unreadable metadata never prevents an upload. */
-function parseTags(bytes: Uint8Array): ExpandedTags {
-  try {
-    // XMP needs a DOM parser, which a phone lacks; MPF would extend the range to the file's end.
-    const excludeTags = { xmp: true, mpf: true, icc: true };
-    return ExifReader.load(bytes, { expanded: true, includeOffsets: true, excludeTags });
-  } catch {
-    return {};
-  }
+function parseTags(bytes: Uint8Array): Promise<ExpandedTags> {
+  return reader.load(bytes, { includeOffsets: true }).catch(() => ({}));
 }
 
 /** Reads a growing prefix, because HEIC, WebP and TIFF files may keep their EXIF after the image. */
 async function readTags(readPrefix: ReadPrefix): Promise<ExpandedTags> {
   for (let byteCount = INITIAL_PREFIX_BYTE_COUNT; ; byteCount *= PREFIX_GROWTH_FACTOR) {
     const prefix = await readPrefix(byteCount);
-    const tags = parseTags(prefix);
+    const tags = await parseTags(prefix);
     // A PNG is never reported as complete before its last chunk, but its EXIF precedes the image.
     const isComplete =
-      Boolean(tags.pngFile) || (tags.metadataRange?.complete ?? Boolean(tags.exif?.ImageWidth));
+      Boolean(tags.png) || (tags.metadataRange?.complete ?? Boolean(tags.exif?.ImageWidth));
     if (isComplete || prefix.length < byteCount || byteCount >= MAX_PREFIX_BYTE_COUNT) return tags;
   }
 }
@@ -68,7 +67,7 @@ function getLocation({ gps }: ExpandedTags): Coordinates | null {
 
 function getDisplayedSize(tags: ExpandedTags, mimeType: string): PhotoMetadata['size'] {
   const { exif, riff } = tags;
-  const container = tags.pngFile ?? tags.gif ?? tags.file;
+  const container = tags.png ?? tags.gif ?? tags.file;
   // EXIF sizes come last, because editors leave them unchanged after a resize.
   const width = (
     container?.['Image Width'] ??
