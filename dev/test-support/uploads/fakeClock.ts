@@ -3,6 +3,8 @@ import type { Clock } from '../../../src/services/uploads/clock';
 export type FakeClock = Clock & {
   /** Fires the timers that fall due, in order, and lets their promises settle. */
   advanceTime(durationMs: number): Promise<void>;
+  /** Changes the date, as the user can in the system settings. */
+  shiftWallTime(offsetMs: number): void;
   countTimers(): number;
 };
 
@@ -10,9 +12,10 @@ export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export function createFakeClock(startTime = 0): FakeClock {
+export function createFakeClock(initialWallTime = 0): FakeClock {
   const timers = new Set<{ time: number; callback: () => void }>();
-  let currentTime = startTime;
+  let currentTime = 0;
+  let wallTimeOffset = initialWallTime;
 
   const findDueTimer = (endTime: number) =>
     [...timers]
@@ -20,7 +23,11 @@ export function createFakeClock(startTime = 0): FakeClock {
       .sort((first, second) => first.time - second.time)[0];
 
   return {
-    now: () => currentTime,
+    getMonotonicTime: () => currentTime,
+    getWallTime: () => currentTime + wallTimeOffset,
+    shiftWallTime(offsetMs) {
+      wallTimeOffset += offsetMs;
+    },
     countTimers: () => timers.size,
     startTimer(callback, delayMs) {
       const timer = { time: currentTime + delayMs, callback };

@@ -40,8 +40,8 @@ export async function createQueueHarness() {
   let idCount = 0;
   let sourceCount = 0;
 
-  async function launchApp(startTime: number, connection = WIFI) {
-    const clock = createFakeClock(startTime);
+  async function launchApp(wallTime: number, connection = WIFI) {
+    const clock = createFakeClock(wallTime);
     const network = createFakeNetwork(connection);
     const accountStore = createAccountStore({ keyValueStore, secureStorage });
     const dependencies = { clock, network, accountStore, keyValueStore, fileSystem };
@@ -84,7 +84,7 @@ export async function createQueueHarness() {
       server.listenersByAccountId.clear();
       Object.assign(
         harness,
-        await launchApp(harness.clock.now(), await harness.network.getState()),
+        await launchApp(harness.clock.getWallTime(), await harness.network.getState()),
       );
     },
   };

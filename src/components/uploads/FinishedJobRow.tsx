@@ -1,14 +1,12 @@
 import { Pressable, View } from 'react-native';
 
-import { useUploadedThumbnailUrl } from '../../hooks/uploads/useJobThumbnail';
 import { useJobStatus } from '../../hooks/uploads/useJobStatus';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getJobTitle } from '../../services/uploads/describeUploads';
 import type { UploadJob } from '../../services/uploads/uploadJob';
-import { RemoteImage } from '../photos/RemoteImage';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { ThumbnailFrame } from './LocalThumbnail';
+import { FinishedJobThumbnail } from './FinishedJobThumbnail';
 
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 py-1.5';
 
@@ -21,9 +19,7 @@ export function FinishedJobRow({ job }: { job: UploadJob }) {
 
   const content = (
     <>
-      <ThumbnailFrame className="h-16 w-16 rounded-xl">
-        {isDone && <UploadedImage job={job} />}
-      </ThumbnailFrame>
+      <FinishedJobThumbnail job={job} />
       <View className="flex-1">
         <Text variant="strong" color={isDone ? 'primary' : 'secondary'} numberOfLines={1}>
           {getJobTitle(job)}
@@ -56,9 +52,4 @@ export function FinishedJobRow({ job }: { job: UploadJob }) {
       {content}
     </Pressable>
   );
-}
-
-function UploadedImage({ job }: { job: UploadJob }) {
-  const url = useUploadedThumbnailUrl(job);
-  return url ? <RemoteImage url={url} accountId={job.accountId} /> : null;
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { useStagedFileUri } from '../../hooks/uploads/useJobThumbnail';
 import { useQueueActions } from '../../hooks/uploads/useQueueActions';
+import { useStagedFileUri } from '../../hooks/uploads/useStagedFileUri';
 import { getJobTitle } from '../../services/uploads/describeUploads';
 import type { UploadJob } from '../../services/uploads/uploadJob';
 import { IconButton } from '../ui/IconButton';

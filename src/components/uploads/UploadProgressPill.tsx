@@ -1,44 +1,33 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
+import { useQueueState } from '../../hooks/uploads/useQueueState';
 import { useQueueSummary } from '../../hooks/uploads/useQueueSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { describeDoneCount, describeQueueStatus } from '../../services/uploads/describeUploads';
+import { describeQueueBriefly } from '../../services/uploads/describeUploads';
+import { hasUnqueuedPhotos } from '../../services/uploads/queueState';
 import { Icon } from '../ui/Icon';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { QUEUE_STATUS_ICONS } from './queueStatusIcons';
 
-/** Shows the queue's progress and opens Uploads. It renders nothing while no job is pending. */
+/** Opens Uploads. It shows while a job is pending, or while photos that have no job need the user. */
 export function UploadProgressPill() {
   const navigation = useAppNavigation();
   const summary = useQueueSummary();
-  if (!summary) return null;
-  const statusText = describeQueueStatus(summary);
-  const countText = describeDoneCount(summary);
+  const needsAttention = useQueueState(hasUnqueuedPhotos);
+  if (!summary && !needsAttention) return null;
+  const text = summary ? describeQueueBriefly(summary) : 'Some photos weren’t uploaded';
 
   return (
     <Pressable
       role="button"
-      aria-label={`${statusText}, ${countText}. Open Uploads`}
+      aria-label={`${text}. Open Uploads`}
       onPress={() => navigation.navigate('Uploads')}
-      className="mb-2.5 min-h-12 w-[94%] max-w-md flex-row items-center gap-3 rounded-2xl border border-border bg-sheet px-3.5 py-2.5 shadow-lg active:opacity-80"
+      className="mb-3 min-h-11 max-w-[90%] flex-row items-center gap-2 rounded-3xl bg-toast px-4 py-2 shadow-lg active:opacity-80"
     >
-      <Icon
-        name={QUEUE_STATUS_ICONS[summary.status]}
-        color={summary.status === 'failed' ? 'danger' : 'accent'}
-      />
-      <View aria-hidden className="flex-1 gap-1.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
-            {statusText}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {countText}
-          </Text>
-        </View>
-        <ProgressBar progress={summary.sentFraction} label="All uploads" />
-      </View>
-      <Icon name="chevron-forward" size={16} color="secondary" />
+      <Icon name={QUEUE_STATUS_ICONS[summary?.status ?? 'failed']} size={18} color="white" />
+      <Text variant="label" color="white" className="shrink tabular-nums">
+        {text}
+      </Text>
     </Pressable>
   );
 }

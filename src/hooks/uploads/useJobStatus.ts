@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/ServicesContext';
+import { systemClock } from '../../services/uploads/clock';
 import { describeJob } from '../../services/uploads/describeUploads';
 import { getBlockReason } from '../../services/uploads/queueState';
 import type { UploadJob } from '../../services/uploads/uploadJob';
@@ -11,11 +12,11 @@ import { useQueueState } from './useQueueState';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-function useCurrentTime(isTicking: boolean): number {
-  const [now, setNow] = useState(Date.now);
+function useMonotonicTime(isTicking: boolean): number {
+  const [now, setNow] = useState(systemClock.getMonotonicTime);
   useEffect(() => {
     if (!isTicking) return;
-    const timer = setInterval(() => setNow(Date.now()), COUNTDOWN_INTERVAL_MS);
+    const timer = setInterval(() => setNow(systemClock.getMonotonicTime()), COUNTDOWN_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isTicking]);
   return now;
@@ -28,7 +29,7 @@ export function useJobStatus(job: UploadJob): { text: string; sentFraction: numb
   const blockReason = useQueueState((state) => getBlockReason(state, job.accountId));
   const account = useAccount(job.accountId);
   const serviceName = useServiceInfo(account?.service)?.name ?? 'The service';
-  const now = useCurrentTime(job.retryAt !== null);
+  const now = useMonotonicTime(job.retryAt !== null);
 
   const accountName = account?.displayName ?? '';
   const text = describeJob(job, { accountName, serviceName, blockReason, sentFraction, now });

@@ -3,7 +3,14 @@ import type { UploadQueue } from '../../services/uploads/uploadQueue';
 
 type QueueActions = Pick<
   UploadQueue,
-  'retryJob' | 'cancelJob' | 'retryAll' | 'cancelAll' | 'clearSettledJobs' | 'updateSettings'
+  | 'retryJob'
+  | 'cancelJob'
+  | 'retryAll'
+  | 'cancelAll'
+  | 'clearSettledJobs'
+  | 'updateSettings'
+  | 'clearInterruptedBatches'
+  | 'deleteRecoveredFiles'
 >;
 
 /** None of these rejects: a failed write sets the queue's `hasStorageError`. */

@@ -167,7 +167,7 @@ test('opens from the progress indicator above the tab bar', async () => {
   const { enqueuePhotos } = await renderUploadApp();
   await enqueuePhotos({}, {});
 
-  await pressButton('Uploading 2 photos, 0 of 2 done. Open Uploads');
+  await pressButton('Uploading 1 of 2 · 0%. Open Uploads');
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ExpiredAccountBanner } from '../../components/accounts/ExpiredAccountBanner';
 import { Banner } from '../../components/ui/Banner';
@@ -9,6 +9,10 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { JobList } from '../../components/uploads/JobList';
 import { QueueSummaryCard } from '../../components/uploads/QueueSummaryCard';
+import {
+  InterruptedStagingNotice,
+  RecoveredFilesNotice,
+} from '../../components/uploads/UnqueuedPhotoNotices';
 import { WifiOnlySwitch } from '../../components/uploads/WifiOnlySwitch';
 import { useAccounts } from '../../hooks/accounts/useAccounts';
 import { useQueueActions } from '../../hooks/uploads/useQueueActions';
@@ -43,6 +47,8 @@ export function UploadsScreen() {
           message={`Uploads to ${displayName} are paused.`}
         />
       ))}
+      <InterruptedStagingNotice />
+      <RecoveredFilesNotice />
       <QueueSummaryCard onCancelAll={() => setIsConfirmingCancel(true)} />
       <WifiOnlySwitch />
     </View>
@@ -54,7 +60,7 @@ export function UploadsScreen() {
       {jobs.length > 0 ? (
         <JobList jobs={jobs} header={header} />
       ) : (
-        <>
+        <ScrollView contentContainerClassName="grow">
           <View className="px-4">{header}</View>
           <EmptyState
             icon="cloud-upload-outline"
@@ -62,7 +68,7 @@ export function UploadsScreen() {
             message="Photos you upload appear here, and keep going while you browse."
             action={{ label: 'Upload photos', onPress: () => navigation.navigate('Composer') }}
           />
-        </>
+        </ScrollView>
       )}
       <ConfirmSheet
         isOpen={isConfirmingCancel}

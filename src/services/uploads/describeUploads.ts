@@ -82,15 +82,19 @@ export function describeQueueStatus({
   }
 }
 
-export function describeDoneCount({ doneCount, jobCount }: QueueSummary): string {
-  return `${formatNumber(doneCount)} of ${formatNumber(jobCount)} done`;
+/** "Uploading 2 of 5 · 64%", or the status when no transfer runs. */
+export function describeQueueBriefly(summary: QueueSummary): string {
+  const { status, jobCount, doneCount, failedCount, sentFraction } = summary;
+  if (status !== 'uploading') return describeQueueStatus(summary);
+  const currentNumber = Math.min(doneCount + failedCount + 1, jobCount);
+  return `Uploading ${formatNumber(currentNumber)} of ${formatNumber(jobCount)} · ${Math.floor(sentFraction * 100)}%`;
 }
 
 /** "2 of 5 done · 12 MB of 40 MB · about 2 min left" */
 export function describeQueueProgress(summary: QueueSummary): string {
-  const { sentByteCount, byteCount, remainingSeconds } = summary;
+  const { doneCount, jobCount, sentByteCount, byteCount, remainingSeconds } = summary;
   return [
-    describeDoneCount(summary),
+    `${formatNumber(doneCount)} of ${formatNumber(jobCount)} done`,
     `${formatBytes(sentByteCount)} of ${formatBytes(byteCount)}`,
     remainingSeconds !== null && `about ${formatDuration(remainingSeconds)} left`,
   ]

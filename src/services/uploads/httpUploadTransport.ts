@@ -8,6 +8,20 @@ import type { TransportResult, UploadFailure, UploadTransport } from './uploadTr
 const DEFAULT_RETRY_AFTER_MS = 60_000;
 const SERVER_ERROR_MESSAGE = 'The server had a problem.';
 
+const SCALAR_FIELDS = [
+  'fileName',
+  'batchId',
+  'title',
+  'caption',
+  'privacy',
+  'destinationId',
+  'locationMode',
+  'lat',
+  'lon',
+  'takenAt',
+] as const;
+const LIST_FIELDS = ['tags', 'albumIds', 'newAlbumTitles', 'groupIds'] as const;
+
 type Dependencies = {
   api: ApiClient;
   apiUrl: string;
@@ -16,39 +30,11 @@ type Dependencies = {
   watchTickets: UploadTransport['watchTickets'];
 };
 
-/** Native multipart requests cannot repeat a field, so lists are JSON arrays. */
+/** Omits null values. Native multipart requests cannot repeat a field, so lists are JSON arrays. */
 function getFormFields(job: UploadJob): Record<string, string> {
-  const {
-    fileName,
-    batchId,
-    title,
-    caption,
-    privacy,
-    destinationId,
-    locationMode,
-    lat,
-    lon,
-    takenAt,
-  } = job;
-  const scalars = {
-    fileName,
-    batchId,
-    title,
-    caption,
-    privacy,
-    destinationId,
-    locationMode,
-    lat,
-    lon,
-    takenAt,
-  };
-  const { tags, albumIds, newAlbumTitles, groupIds } = job;
-  const lists = { tags, albumIds, newAlbumTitles, groupIds };
   return Object.fromEntries([
-    ...Object.entries(scalars).flatMap(([name, value]) =>
-      value === null ? [] : [[name, String(value)]],
-    ),
-    ...Object.entries(lists).map(([name, values]) => [name, JSON.stringify(values)]),
+    ...SCALAR_FIELDS.filter((name) => job[name] !== null).map((name) => [name, String(job[name])]),
+    ...LIST_FIELDS.map((name) => [name, JSON.stringify(job[name])]),
   ]);
 }
 

@@ -28,22 +28,11 @@ export function createJobRepository({ keyValueStore, fileSystem, onJobDone }: De
   });
   let nextPosition = 0;
 
-  async function deleteOrphanedFiles(jobs: UploadJob[]): Promise<void> {
-    // A file whose record was unreadable may be the only copy of a photo.
-    if (await records.hasQuarantinedRecords()) return;
-    const referencedPaths = new Set(jobs.filter(isJobPending).map((job) => job.localPath));
-    for (const { name } of await fileSystem.listFiles(STAGING_DIRECTORY)) {
-      const path = `${STAGING_DIRECTORY}/${name}`;
-      if (!referencedPaths.has(path)) await fileSystem.deleteFile(path);
-    }
-  }
-
   async function loadJobs(): Promise<void> {
     const jobs = (await records.loadAll())
       .map((job) => applyJobEvent(job, { type: 'suspended' }))
       .sort((first, second) => first.position - second.position);
     nextPosition = (jobs.at(-1)?.position ?? 0) + 1;
-    await deleteOrphanedFiles(jobs);
     store.setState({ jobs });
   }
 
@@ -72,8 +61,11 @@ export function createJobRepository({ keyValueStore, fileSystem, onJobDone }: De
 
     store.setState({ jobs });
     await persistChange(async () => {
-      await records.putMany(changedJobs);
-      await deleteStagedFiles(changedJobs.filter((job) => !isJobPending(job)));
+      // A cancelled job whose write fails is queued again at launch; without its copy it cannot send.
+      await Promise.all([
+        records.putMany(changedJobs),
+        deleteStagedFiles(changedJobs.filter((job) => !isJobPending(job))),
+      ]);
       await Promise.all(changedJobs.filter((job) => job.state === 'done').map(onJobDone));
     });
   }
@@ -101,6 +93,7 @@ export function createJobRepository({ keyValueStore, fileSystem, onJobDone }: De
     dispatchEvent,
     removeJobs,
     persistChange,
+    hasUnreadableRecords: records.hasQuarantinedRecords,
     allocatePosition: () => nextPosition++,
     findJob: (jobId: string) => store.getState().jobs.find(({ id }) => id === jobId),
   };

@@ -18,7 +18,8 @@ export type JobEvent =
   | { type: 'ticket_settled'; ticket: UploadTicket }
   | { type: 'backoff_elapsed' }
   | { type: 'retried' }
-  | { type: 'cancelled' };
+  | { type: 'cancelled' }
+  | { type: 'thumbnail_found'; thumbUrl: string };
 
 const SOURCE_STATES: Record<JobEvent['type'], UploadJob['state'][]> = {
   started: ['queued'],
@@ -31,6 +32,7 @@ const SOURCE_STATES: Record<JobEvent['type'], UploadJob['state'][]> = {
   backoff_elapsed: ['failed'],
   retried: ['failed'],
   cancelled: ['queued', 'uploading', 'processing', 'failed'],
+  thumbnail_found: ['done'],
 };
 
 const NO_ERROR = { error: null, isErrorTransient: false, retryAt: null };
@@ -62,6 +64,8 @@ function getChanges(job: UploadJob, event: JobEvent): Partial<UploadJob> {
       return { state: 'queued', attempts: 0, ...NO_ERROR };
     case 'cancelled':
       return { state: 'cancelled', isCancelPending: job.mayHaveTicket, ...NO_ERROR };
+    case 'thumbnail_found':
+      return { thumbUrl: event.thumbUrl };
   }
 }
 

@@ -21,7 +21,7 @@ export function createProgressTracker(clock: Clock) {
   let sentByteCount = 0;
 
   function measureThroughput(addedByteCount: number): number | null {
-    const time = clock.now();
+    const time = clock.getMonotonicTime();
     sentByteCount += addedByteCount;
     samples = samples.filter((sample) => time - sample.time <= THROUGHPUT_WINDOW_MS);
     samples.push({ time, sentByteCount });

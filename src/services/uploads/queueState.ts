@@ -1,7 +1,7 @@
 import type { ConnectionState } from '../../device/network';
 import { isJobPending, type UploadJob } from './uploadJob';
 
-export type RateLimit = { until: number; message: string };
+export type RecoveredFile = { path: string; uri: string; byteCount: number };
 
 export type QueueState = {
   /** In submission order. */
@@ -12,9 +12,14 @@ export type QueueState = {
   connection: ConnectionState;
   isServerReachable: boolean;
   activeAccountIds: string[];
-  rateLimitsByAccountId: Record<string, RateLimit>;
+  /** `until` is a monotonic time. */
+  rateLimitsByAccountId: Record<string, { until: number }>;
   /** True while the last write of the queue to storage has failed. */
   hasStorageError: boolean;
+  /** The files that were not yet copied when an earlier process was terminated during staging. */
+  unstagedCount: number;
+  /** The staged copies whose job record is unreadable. */
+  recoveredFiles: RecoveredFile[];
 };
 
 export const INITIAL_QUEUE_STATE: QueueState = {
@@ -27,6 +32,8 @@ export const INITIAL_QUEUE_STATE: QueueState = {
   activeAccountIds: [],
   rateLimitsByAccountId: {},
   hasStorageError: false,
+  unstagedCount: 0,
+  recoveredFiles: [],
 };
 
 export type BlockReason =
@@ -51,6 +58,10 @@ export function isQueueRunning(state: QueueState): boolean {
       job.state === 'uploading' || (needsTransfer && (reason === null || reason === 'rate_limited'))
     );
   });
+}
+
+export function hasUnqueuedPhotos(state: QueueState): boolean {
+  return state.unstagedCount > 0 || state.recoveredFiles.length > 0;
 }
 
 export function countPendingJobs(state: QueueState, accountId?: string): number {

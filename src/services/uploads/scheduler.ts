@@ -33,12 +33,12 @@ export function createScheduler({ clock, repository, runner }: Dependencies): Qu
   function releaseElapsedDelays(): void {
     const { jobs, rateLimitsByAccountId } = store.getState();
     const dueJobIds = jobs
-      .filter(({ retryAt }) => retryAt !== null && retryAt <= clock.now())
+      .filter(({ retryAt }) => retryAt !== null && retryAt <= clock.getMonotonicTime())
       .map(({ id }) => id);
     void repository.dispatchEvent(dueJobIds, { type: 'backoff_elapsed' });
 
     const limits = Object.entries(rateLimitsByAccountId);
-    const currentLimits = limits.filter(([, { until }]) => until > clock.now());
+    const currentLimits = limits.filter(([, { until }]) => until > clock.getMonotonicTime());
     if (currentLimits.length < limits.length) {
       store.setState({ rateLimitsByAccountId: Object.fromEntries(currentLimits) });
     }
@@ -60,7 +60,10 @@ export function createScheduler({ clock, repository, runner }: Dependencies): Qu
     ];
     cancelWakeTimer?.();
     if (wakeTimes.length === 0) return;
-    cancelWakeTimer = clock.startTimer(scheduleTransfers, Math.min(...wakeTimes) - clock.now());
+    cancelWakeTimer = clock.startTimer(
+      scheduleTransfers,
+      Math.min(...wakeTimes) - clock.getMonotonicTime(),
+    );
   }
 
   function scheduleTransfers(): void {

@@ -1,6 +1,8 @@
 import type { FileSystem } from '../../device/fileSystem';
 import type { Clock } from './clock';
 import { STAGING_DIRECTORY, type JobRepository } from './jobRepository';
+import { deleteRecoveredFiles } from './orphanedFiles';
+import type { StagingJournal } from './stagingJournal';
 import { createUploadJob, type UploadRequest } from './uploadJob';
 
 const RESERVED_BYTE_COUNT = 100_000_000;
@@ -26,6 +28,7 @@ type Dependencies = {
   clock: Clock;
   fileSystem: FileSystem;
   repository: JobRepository;
+  journal: StagingJournal;
   createId(): string;
 };
 
@@ -51,7 +54,7 @@ async function stageItem(dependencies: Dependencies, item: StagingItem): Promise
     }
     const position = repository.allocatePosition();
     await repository.addJob(
-      createUploadJob(item.request, { id, position, localPath, createdAt: clock.now() }),
+      createUploadJob(item.request, { id, position, localPath, createdAt: clock.getWallTime() }),
     );
     return true;
   } catch {
@@ -60,7 +63,7 @@ async function stageItem(dependencies: Dependencies, item: StagingItem): Promise
   }
 }
 
-/** Copies each item into the app's own directory and queues it. One failure does not stop the rest. */
+/** Copies each item of one batch into the app's own directory and queues it. One failure does not stop the rest. */
 export async function stageUploads(
   dependencies: Dependencies,
   items: StagingItem[],
@@ -70,16 +73,24 @@ export async function stageUploads(
   const missingByteCount = getRequiredByteCount(items) - freeByteCount;
   if (missingByteCount > 0) return { kind: 'insufficient_space', missingByteCount };
 
+  const { journal } = dependencies;
+  const batchId = items[0]?.request.batchId ?? '';
   let queuedCount = 0;
   let failedCount = 0;
-  for (const item of items) {
-    if (signal?.aborted) break;
-    if (await stageItem(dependencies, item)) {
-      queuedCount += 1;
-      onItemQueued?.(item);
-    } else {
-      failedCount += 1;
+  try {
+    for (const item of items) {
+      if (signal?.aborted) break;
+      await journal.putEntry(batchId, items.length - queuedCount);
+      if (await stageItem(dependencies, item)) {
+        queuedCount += 1;
+        onItemQueued?.(item);
+        await deleteRecoveredFiles(dependencies, [item.sourceUri]);
+      } else {
+        failedCount += 1;
+      }
     }
+  } finally {
+    await journal.removeEntry(batchId);
   }
   return { kind: 'finished', queuedCount, failedCount };
 }

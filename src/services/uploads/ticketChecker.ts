@@ -28,7 +28,11 @@ export function createTicketChecker({ clock, transport, repository }: Dependenci
       : transport.getTicket(job));
     if (result.kind !== 'success' || result.value?.state === 'processing') return null;
     if (!result.value) {
-      return { type: 'transient_error', message: UNKNOWN_TICKET_MESSAGE, now: clock.now() };
+      return {
+        type: 'transient_error',
+        message: UNKNOWN_TICKET_MESSAGE,
+        now: clock.getMonotonicTime(),
+      };
     }
     const ticket = await sendPin(job, result.value);
     return ticket && { type: 'ticket_settled', ticket };

@@ -48,7 +48,11 @@ export function createTransferRunner(dependencies: Dependencies) {
     if (!repository.store.getState().isForeground) return;
     transfer.cancelStallTimer = clock.startTimer(
       () =>
-        endTransfer(jobId, { type: 'transient_error', message: STALLED_MESSAGE, now: clock.now() }),
+        endTransfer(jobId, {
+          type: 'transient_error',
+          message: STALLED_MESSAGE,
+          now: clock.getMonotonicTime(),
+        }),
       UPLOAD_STALL_TIMEOUT_MS,
     );
   }
@@ -107,7 +111,7 @@ function handleResult(
     case 'refused':
       return { type: 'refused', message: result.message };
     case 'transient':
-      return { type: 'transient_error', message: result.message, now: clock.now() };
+      return { type: 'transient_error', message: result.message, now: clock.getMonotonicTime() };
     case 'unauthorized':
       markAccountExpired(job.accountId);
       return { type: 'suspended' };
@@ -115,7 +119,7 @@ function handleResult(
       repository.store.setState(({ rateLimitsByAccountId }) => ({
         rateLimitsByAccountId: {
           ...rateLimitsByAccountId,
-          [job.accountId]: { until: clock.now() + result.retryAfterMs, message: result.message },
+          [job.accountId]: { until: clock.getMonotonicTime() + result.retryAfterMs },
         },
       }));
       return { type: 'suspended' };

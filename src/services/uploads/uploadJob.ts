@@ -34,6 +34,7 @@ export const uploadJobSchema = uploadRequestSchema.extend({
   state: z.enum(['queued', 'uploading', 'processing', 'done', 'failed', 'cancelled']),
   /** Consecutive transient failures. */
   attempts: z.number(),
+  /** Monotonic time. A launch retries the job at once, so a stored value is never compared. */
   retryAt: z.number().nullable(),
   error: z.string().nullable(),
   isErrorTransient: z.boolean(),
@@ -43,6 +44,8 @@ export const uploadJobSchema = uploadRequestSchema.extend({
   isCancelPending: z.boolean(),
   remoteId: z.string().nullable(),
   photoId: z.string().nullable(),
+  /** Set once the Uploads screen has found the uploaded photo. */
+  thumbUrl: z.string().nullable(),
   notices: z.array(z.string()),
   isVerified: z.boolean(),
 });
@@ -65,6 +68,7 @@ export function createUploadJob(request: UploadRequest, identity: JobIdentity): 
     isCancelPending: false,
     remoteId: null,
     photoId: null,
+    thumbUrl: null,
     notices: [],
     isVerified: false,
   };
@@ -73,6 +77,10 @@ export function createUploadJob(request: UploadRequest, identity: JobIdentity): 
 /** A pending job still needs its staged copy. */
 export function isJobPending(job: UploadJob): boolean {
   return job.state !== 'done' && job.state !== 'cancelled';
+}
+
+export function isJobActive(job: UploadJob): boolean {
+  return isJobPending(job) && job.state !== 'failed';
 }
 
 export function isAwaitingTicket(job: UploadJob): boolean {

@@ -8,10 +8,12 @@ import { createRecordStore } from '../storage/recordStore';
 import type { Clock } from './clock';
 import { createJobRepository } from './jobRepository';
 import type { JobEvent } from './jobTransitions';
+import { deleteRecoveredFiles, reconcileOrphanedFiles } from './orphanedFiles';
 import { createProgressTracker } from './progressTracker';
 import { runQueueTasks } from './queueTask';
 import { createScheduler } from './scheduler';
 import { stageUploads, type StagingItem, type StagingOptions } from './stageUploads';
+import { createStagingJournal } from './stagingJournal';
 import { createTicketMonitor } from './ticketMonitor';
 import { createTransferRunner } from './transferRunner';
 import { createUploadHistory } from './uploadHistory';
@@ -46,7 +48,8 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
   const history = createUploadHistory(keyValueStore);
   const repository = createJobRepository({ ...dependencies, onJobDone: history.recordUpload });
   const progress = createProgressTracker(clock);
-  const context = { ...dependencies, repository, progress };
+  const journal = createStagingJournal({ keyValueStore, repository });
+  const context = { ...dependencies, repository, progress, journal };
   const runner = createTransferRunner({
     ...context,
     markAccountExpired: (accountId) =>
@@ -89,8 +92,9 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
   }
 
   async function load(): Promise<void> {
-    await Promise.all([history.load(), repository.loadJobs()]);
-    const oldestKeptTime = clock.now() - SETTLED_JOB_RETENTION_MS;
+    await Promise.all([history.load(), journal.load(), repository.loadJobs()]);
+    await reconcileOrphanedFiles(context);
+    const oldestKeptTime = clock.getWallTime() - SETTLED_JOB_RETENTION_MS;
     await repository.removeJobs((job) => isJobSettled(job) && job.createdAt < oldestKeptTime);
     const [settings] = await settingsRecords.loadAll();
     if (settings) store.setState({ isPaused: settings.isPaused, isWifiOnly: settings.isWifiOnly });
@@ -156,5 +160,9 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     retryAll: () => dispatchToJobs(isJobPending, { type: 'retried' }),
     cancelAll: () => dispatchToJobs(isJobPending, { type: 'cancelled' }),
     clearSettledJobs: () => repository.removeJobs(isJobSettled),
+    setThumbnailUrl: (jobId: string, thumbUrl: string) =>
+      repository.dispatchEvent([jobId], { type: 'thumbnail_found', thumbUrl }),
+    clearInterruptedBatches: journal.clearInterruptedBatches,
+    deleteRecoveredFiles: (uris: string[]) => deleteRecoveredFiles(context, uris),
   };
 }

@@ -2,11 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { CancelTimer, Clock } from './clock';
 import type { QueueState } from './queueState';
-import { isJobPending, type UploadJob } from './uploadJob';
+import { isJobActive, type UploadJob } from './uploadJob';
 
 export const REFRESH_INTERVAL_MS = 10_000;
 
-const isJobActive = (job: UploadJob) => isJobPending(job) && job.state !== 'failed';
+const isJobDone = (job: UploadJob) => job.state === 'done';
 
 /**
  * Reports the accounts that received photos: when the last active job ends, and otherwise at most
@@ -28,8 +28,8 @@ export function watchFinishedUploads(
   }
 
   const unsubscribe = store.subscribe(({ jobs }, previousState) => {
-    const previousJobs = new Set(previousState.jobs);
-    const finishedJobs = jobs.filter((job) => job.state === 'done' && !previousJobs.has(job));
+    const previousDoneIds = new Set(previousState.jobs.filter(isJobDone).map(({ id }) => id));
+    const finishedJobs = jobs.filter((job) => isJobDone(job) && !previousDoneIds.has(job.id));
     finishedJobs.forEach(({ accountId }) => changedAccountIds.add(accountId));
     if (!jobs.some(isJobActive)) reportChanges(false);
     else if (finishedJobs.length > 0)
