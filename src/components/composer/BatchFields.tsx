@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { ComposerForm } from '../../hooks/composer/useComposerForm';
 import { describeLocationChoice } from '../../services/composer/describeDraft';
 import { getDraftLocation, type DraftPhoto } from '../../services/composer/draftPhoto';
-import { DestinationField } from '../metadata/DestinationField';
 import { MetadataFields } from '../metadata/MetadataFields';
+import { DestinationField } from './DestinationField';
 import { Note } from './Note';
 
 /** The fields that apply to every photo, limited to those that the target's service can hold. */
@@ -39,7 +39,6 @@ export function BatchFields({
             kind={capability.destination}
             value={composer.destination}
             onChange={composer.setDestination}
-            placeholder="Default"
           />
         )}
       </View>

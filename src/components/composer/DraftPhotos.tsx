@@ -19,7 +19,7 @@ type DraftPhotosProps = {
 
 /** The chosen photos, their notices and the sheet for one photo's details. */
 export function DraftPhotos({ draft, photos, composer, picking }: DraftPhotosProps) {
-  const getIssue = useDraftIssues(composer.target);
+  const issues = useDraftIssues(photos, composer.target);
   // The URI outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [details, setDetails] = useState({ uri: '', isOpen: false });
   const detailsPhoto = photos.find(({ file }) => file.uri === details.uri);
@@ -31,7 +31,7 @@ export function DraftPhotos({ draft, photos, composer, picking }: DraftPhotosPro
     <>
       <PhotoStrip
         photos={photos}
-        getIssue={getIssue}
+        issues={issues}
         isAdding={picking.isPicking}
         onOpen={({ file }) => setDetails({ uri: file.uri, isOpen: true })}
         onRemove={(photo) => removePhotos([photo])}
@@ -40,7 +40,7 @@ export function DraftPhotos({ draft, photos, composer, picking }: DraftPhotosPro
       <SelectionNotices
         photos={photos}
         target={composer.target}
-        getIssue={getIssue}
+        issues={issues}
         onSkip={removePhotos}
       />
       <Sheet isOpen={details.isOpen} onClose={closeDetails} title={detailsPhoto?.file.name ?? ''}>

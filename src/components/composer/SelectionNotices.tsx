@@ -1,30 +1,32 @@
 import { View } from 'react-native';
 
-import type { GetIssue } from '../../hooks/composer/useDraftIssues';
 import type { UploadTarget } from '../../hooks/composer/useUploadTargets';
-import { describeIssue, describeSelection } from '../../services/composer/describeDraft';
+import { describeSelection } from '../../services/composer/describeDraft';
+import {
+  describeIssue,
+  DRAFT_ISSUES,
+  type IssuesByPhoto,
+} from '../../services/composer/draftIssues';
 import {
   isConvertedToJpeg,
-  type DraftIssue,
+  isInspected,
   type DraftPhoto,
 } from '../../services/composer/draftPhoto';
 import { formatCount } from '../../utils/formatNumber';
 import { Banner } from '../ui/Banner';
 import { Note } from './Note';
 
-const ISSUES: DraftIssue[] = ['unsupported', 'too_large', 'duplicate'];
-
 type SelectionNoticesProps = {
   photos: DraftPhoto[];
   target: UploadTarget;
-  getIssue: GetIssue;
+  issues: IssuesByPhoto;
   onSkip: (photos: DraftPhoto[]) => void;
 };
 
 /** What the chosen files carry, and what the target will refuse or change. */
-export function SelectionNotices({ photos, target, getIssue, onSkip }: SelectionNoticesProps) {
+export function SelectionNotices({ photos, target, issues, onSkip }: SelectionNoticesProps) {
   const { account, serviceName, capability } = target;
-  const isRead = photos.every(({ inspection }) => inspection);
+  const isRead = photos.every(isInspected);
   const convertedCount = photos.filter((photo) => isConvertedToJpeg(photo, capability)).length;
 
   return (
@@ -39,8 +41,8 @@ export function SelectionNotices({ photos, target, getIssue, onSkip }: Selection
           text={`If ${serviceName} refuses HEIC, ${formatCount(convertedCount, 'photo goes', 'photos go')} as a full-quality JPEG with the same camera data.`}
         />
       )}
-      {ISSUES.map((issue) => {
-        const flaggedPhotos = photos.filter((photo) => getIssue(photo) === issue);
+      {DRAFT_ISSUES.map((issue) => {
+        const flaggedPhotos = photos.filter((photo) => issues.get(photo) === issue);
         return (
           flaggedPhotos.length > 0 && (
             <Banner

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useQueueState } from '../../hooks/uploads/useQueueState';
 import type { PhotoOrigin } from '../../services/composer/draftPhoto';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -18,14 +19,22 @@ const SOURCES: { origin: PhotoOrigin; icon: IconName; title: string; subtitle: s
     title: 'Files',
     subtitle: 'A memory card, a drive or files from a computer',
   },
+  {
+    origin: 'recovered',
+    icon: 'refresh-outline',
+    title: 'Recovered',
+    subtitle: 'Photos from uploads that didn’t finish',
+  },
 ];
 
 type SourceListProps = { onSelect: (origin: PhotoOrigin) => void; isDisabled?: boolean };
 
 export function SourceList({ onSelect, isDisabled }: SourceListProps) {
+  const hasRecoveredFiles = useQueueState((state) => state.recoveredFiles.length > 0);
+  const sources = SOURCES.filter(({ origin }) => origin !== 'recovered' || hasRecoveredFiles);
   return (
     <View className="gap-2.5">
-      {SOURCES.map(({ origin, icon, title, subtitle }) => (
+      {sources.map(({ origin, icon, title, subtitle }) => (
         <View key={origin} className="rounded-2xl border border-border px-3 py-1">
           <ListRow
             title={title}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import type { BatchSettings } from '../../services/composer/buildStagingItem';
-import { EMPTY_METADATA, type AlbumReference } from '../../services/photos/metadataSchema';
+import type { BatchSettings, Destination } from '../../services/composer/buildStagingItem';
+import { EMPTY_METADATA } from '../../services/photos/metadataSchema';
 import { useActiveAccount } from '../accounts/useActiveAccount';
 import { useMetadataForm } from '../metadata/useMetadataForm';
 import { useToast } from '../useToast';
@@ -20,13 +20,13 @@ export function useComposerForm(targets: [UploadTarget, ...UploadTarget[]]) {
   const target = targets.find(({ account }) => account.id === accountId) ?? targets[0];
   const getLastPrivacy = (id: string) => historyStore.getState().privacyByAccountId.get(id) ?? null;
   const form = useMetadataForm({ ...EMPTY_METADATA, privacy: getLastPrivacy(target.account.id) });
-  const [destination, setDestination] = useState<AlbumReference | null>(null);
+  const [destination, setDestination] = useState<Destination>({ kind: 'default' });
 
   // Albums, groups and privacy belong to one account; the text and the pin carry over.
   function selectAccount(id: string): void {
     if (id === target.account.id) return;
     setAccountId(id);
-    setDestination(null);
+    setDestination({ kind: 'default' });
     form.reset({
       ...form.getValues(),
       albums: [],
@@ -45,12 +45,7 @@ export function useComposerForm(targets: [UploadTarget, ...UploadTarget[]]) {
           form.setError('privacy', { message: PRIVACY_ERROR });
           return showToast(PRIVACY_ERROR);
         }
-        return onValid({
-          accountId: account.id,
-          capability,
-          metadata,
-          destinationId: destination?.id ?? null,
-        });
+        return onValid({ accountId: account.id, capability, metadata, destination });
       },
       () => showToast('Check the fields marked in red.'),
     );

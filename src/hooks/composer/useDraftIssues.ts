@@ -1,27 +1,27 @@
 import { useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import {
-  getDraftIssue,
-  type DraftIssue,
-  type DraftPhoto,
-} from '../../services/composer/draftPhoto';
+import { findDraftIssues, type IssuesByPhoto } from '../../services/composer/draftIssues';
+import type { DraftPhoto } from '../../services/composer/draftPhoto';
 import { getUploadKey } from '../../services/uploads/uploadHistory';
 import { isJobPending } from '../../services/uploads/uploadJob';
 import type { UploadTarget } from './useUploadTargets';
 
-export type GetIssue = (photo: DraftPhoto) => DraftIssue | null;
-
-export function useDraftIssues({ account, capability }: UploadTarget): GetIssue {
+/** It does not subscribe to the queue, which the draft's own photos join during a long copy. */
+export function useDraftIssues(
+  photos: DraftPhoto[],
+  { account, capability }: UploadTarget,
+): IssuesByPhoto {
   const { store, historyStore } = useServices().uploadQueue;
-  // A snapshot: the draft's own photos join the queue during a long copy, and are no duplicates.
-  const knownKeys = useMemo(() => {
+  return useMemo(() => {
+    const { uploadKeys } = historyStore.getState();
     const pendingJobs = store.getState().jobs.filter(isJobPending);
-    const pendingKeys = pendingJobs.map((job) => getUploadKey(job.accountId, job.fingerprint));
-    return new Set([...historyStore.getState().uploadKeys, ...pendingKeys]);
-  }, [store, historyStore]);
-
-  const isKnownFingerprint = (fingerprint: string) =>
-    knownKeys.has(getUploadKey(account.id, fingerprint));
-  return (photo) => getDraftIssue(photo, capability, isKnownFingerprint);
+    const pendingKeys = new Set(
+      pendingJobs.map((job) => getUploadKey(job.accountId, job.fingerprint)),
+    );
+    return findDraftIssues(photos, capability, (fingerprint) => {
+      const key = getUploadKey(account.id, fingerprint);
+      return uploadKeys.has(key) || pendingKeys.has(key);
+    });
+  }, [photos, account.id, capability, store, historyStore]);
 }

@@ -21,10 +21,10 @@ export function usePhotoOverridesForm(
         formState: { values: true },
         callback: ({ values }) => {
           const result = overridesSchema.safeParse(values);
-          if (result.success) onChange(getOverrides(result.data, batchForm.getValues()));
+          if (result.success) onChange(getOverrides(result.data, batchForm.getValues(), overrides));
         },
       }),
-    [form, batchForm, onChange],
+    [form, batchForm, overrides, onChange],
   );
 
   return form;

@@ -5,17 +5,22 @@ import type { PickResult } from '../../device/photoSources';
 import { capturePhoto } from '../../services/composer/capturePhoto';
 import type { ComposerDraft } from '../../services/composer/composerDraft';
 import type { PhotoOrigin } from '../../services/composer/draftPhoto';
+import { useQueueState } from '../uploads/useQueueState';
 import { useToast } from '../useToast';
+
+const CAMERA_ERROR = 'The camera isn’t available.';
+const PICKER_ERROR = 'Those photos couldn’t be opened. Try again.';
 
 export type PickingSheet = 'sources' | 'library' | 'library_denied' | 'camera_denied';
 
 export type PhotoPicking = ReturnType<typeof usePhotoPicking>;
 
-/** Opens the three sources, and tracks which of their sheets is showing. */
+/** Opens the sources, and tracks which of their sheets is showing. */
 export function usePhotoPicking(draft: ComposerDraft) {
   const device = useDevice();
   const { photoSources } = device;
   const showToast = useToast();
+  const recoveredFiles = useQueueState((state) => state.recoveredFiles);
   const [openSheet, setOpenSheet] = useState<PickingSheet | null>(null);
   const [isLibraryLimited, setIsLibraryLimited] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
@@ -41,18 +46,26 @@ export function usePhotoPicking(draft: ComposerDraft) {
 
   const openFiles = async () => addResult(await photoSources.pickFiles(), 'files');
 
+  async function addRecoveredFiles(): Promise<void> {
+    const files = recoveredFiles.map(({ uri, byteCount }, index) => ({
+      uri,
+      byteCount,
+      name: `Recovered ${index + 1}`,
+      isTemporary: false,
+    }));
+    draft.addFiles(files, 'recovered');
+  }
+
   async function pickPhotos(origin: PhotoOrigin): Promise<void> {
+    const openSource = {
+      library: openLibrary,
+      camera: openCamera,
+      files: openFiles,
+      recovered: addRecoveredFiles,
+    }[origin];
     setOpenSheet(null);
     setIsPicking(true);
-    await { library: openLibrary, camera: openCamera, files: openFiles }
-      [origin]()
-      .catch(() =>
-        showToast(
-          origin === 'camera'
-            ? 'The camera isn’t available.'
-            : 'Those photos couldn’t be opened. Try again.',
-        ),
-      );
+    await openSource().catch(() => showToast(origin === 'camera' ? CAMERA_ERROR : PICKER_ERROR));
     setIsPicking(false);
   }
 

@@ -1,3 +1,4 @@
+import { buildAlbum } from '../../../dev/fake-server/records';
 import {
   createDraftPhoto,
   PHOTO_SERVICE_CAPABILITY,
@@ -11,7 +12,7 @@ const CAPTURE = { takenAt: '2026-05-01T09:30:00', location: PIN };
 const SETTINGS: BatchSettings = {
   accountId: 'field-notes',
   capability: PHOTO_SERVICE_CAPABILITY,
-  destinationId: 'directory-1',
+  destination: { kind: 'existing', album: buildAlbum(1, { id: 'directory-1' }) },
   metadata: { ...EMPTY_METADATA, title: 'River', tags: ['otter'], privacy: 'family' },
 };
 
@@ -53,6 +54,10 @@ describe('buildStagingItem', () => {
       locationMode: 'exif',
       destinationId: 'directory-1',
     });
+  });
+
+  it('withholds any location from a file in which the composer found none', () => {
+    expect(buildRequest(createDraftPhoto({ location: null })).locationMode).toBe('none');
   });
 
   it('sends the time and position of a capture whose file has neither', () => {

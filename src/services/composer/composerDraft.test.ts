@@ -6,14 +6,15 @@ import { PHOTO_SERVICE_CAPABILITY } from '../../../dev/test-support/uploads/crea
 import { flushPromises } from '../../../dev/test-support/uploads/fakeClock';
 import { createQueueHarness } from '../../../dev/test-support/uploads/queueHarness';
 import { EMPTY_METADATA } from '../photos/metadataSchema';
+import type { BatchSettings } from './buildStagingItem';
 import { capturePhoto } from './capturePhoto';
 import { createComposerDraft } from './composerDraft';
 
-const SETTINGS = {
+const SETTINGS: BatchSettings = {
   accountId: 'field-notes',
   capability: PHOTO_SERVICE_CAPABILITY,
   metadata: EMPTY_METADATA,
-  destinationId: null,
+  destination: { kind: 'default' },
 };
 
 async function createDraft(...fileNames: string[]) {

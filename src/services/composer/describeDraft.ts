@@ -1,10 +1,5 @@
 import { formatBytes, formatCount, formatNumber } from '../../utils/formatNumber';
-import {
-  getDraftLocation,
-  MAX_UPLOAD_BYTE_COUNT,
-  type DraftIssue,
-  type DraftPhoto,
-} from './draftPhoto';
+import { getDraftLocation, isInspected, type DraftPhoto } from './draftPhoto';
 
 const FORMAT_NAMES: Record<string, string> = {
   'image/jpeg': 'JPEG',
@@ -19,15 +14,13 @@ const FORMAT_NAMES: Record<string, string> = {
   'image/x-dcraw': 'RAW',
 };
 
-export type TargetNames = { serviceName: string; accountName: string };
-
 export function getFormatName({ inspection }: DraftPhoto): string | null {
   return FORMAT_NAMES[inspection?.mimeType ?? ''] ?? null;
 }
 
 /** Claims only what the files carry: "3 originals · 24 MB · camera data and GPS kept". */
 export function describeSelection(photos: DraftPhoto[]): string {
-  const readCount = photos.filter(({ inspection }) => inspection).length;
+  const readCount = photos.filter(isInspected).length;
   if (readCount < photos.length)
     return `Reading ${formatNumber(readCount + 1)} of ${formatNumber(photos.length)}…`;
 
@@ -40,26 +33,12 @@ export function describeSelection(photos: DraftPhoto[]): string {
   return [...parts, ...(keptData.length > 0 ? [`${keptData.join(' and ')} kept`] : [])].join(' · ');
 }
 
-export function describeIssue(issue: DraftIssue, photos: DraftPhoto[], names: TargetNames): string {
-  const count = photos.length;
-  if (issue === 'duplicate') {
-    const subject = count === 1 ? '1 photo was' : `${formatNumber(count)} photos were`;
-    return `${subject} already sent to ${names.accountName} from this device.`;
-  }
-  if (issue === 'too_large') {
-    return `${formatCount(count, 'file is', 'files are')} over the ${formatBytes(MAX_UPLOAD_BYTE_COUNT)} limit.`;
-  }
-  const formats = new Set(photos.map((photo) => getFormatName(photo) ?? 'unknown'));
-  const subject = formatCount(count, 'file is', 'files are');
-  return `${subject} in a format that ${names.serviceName} doesn’t take (${[...formats].join(', ')}).`;
-}
-
 /** Explains what the location choice does to these files, or returns null if it is self-evident. */
 export function describeLocationChoice(
   photos: DraftPhoto[],
   mode: 'exif' | 'manual' | 'none',
 ): string | null {
-  if (photos.some(({ inspection }) => !inspection)) return null;
+  if (!photos.every(isInspected)) return null;
   if (mode !== 'exif') {
     const hasGps = photos.some(({ inspection }) => inspection?.location);
     return hasGps

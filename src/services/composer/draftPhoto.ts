@@ -4,12 +4,10 @@ import type { Coordinates } from '../../types/coordinates';
 import type { Metadata } from '../photos/metadataSchema';
 import type { PhotoInspection } from '../uploads/inspectPhoto';
 
-export const MAX_UPLOAD_BYTE_COUNT = 200_000_000;
-
 export const OVERRIDABLE_FIELDS = ['title', 'caption', 'location'] as const;
 
 export type UploadCapability = NonNullable<Capabilities['upload']>;
-export type PhotoOrigin = 'library' | 'camera' | 'files';
+export type PhotoOrigin = 'library' | 'camera' | 'files' | 'recovered';
 export type PhotoOverrides = Partial<Pick<Metadata, (typeof OVERRIDABLE_FIELDS)[number]>>;
 
 /** One file in the composer. */
@@ -23,7 +21,14 @@ export type DraftPhoto = {
   overrides: PhotoOverrides;
 };
 
-export type DraftIssue = 'unsupported' | 'too_large' | 'duplicate';
+export function isInspected({ inspection }: DraftPhoto): boolean {
+  return inspection !== null;
+}
+
+/** Only Files can reach a card or a drive. */
+export function hasRemovableSource(photos: DraftPhoto[]): boolean {
+  return photos.some(({ origin }) => origin === 'files');
+}
 
 export function getDraftLocation({ inspection, capture }: DraftPhoto): Coordinates | null {
   return inspection?.location ?? capture?.location ?? null;
@@ -36,27 +41,21 @@ export function isConvertedToJpeg(
   return capability.convertsHeic && inspection?.mimeType === 'image/heic';
 }
 
-/** `isKnownFingerprint` tells whether this device has uploaded or queued a file for the account. */
-export function getDraftIssue(
-  photo: DraftPhoto,
-  capability: UploadCapability,
-  isKnownFingerprint: (fingerprint: string) => boolean,
-): DraftIssue | null {
-  if (!photo.inspection) return null;
-  const { mimeType, fingerprint } = photo.inspection;
-  const isAccepted = mimeType !== null && capability.acceptedTypes.includes(mimeType);
-  if (!isAccepted && !isConvertedToJpeg(photo, capability)) return 'unsupported';
-  if (photo.file.byteCount > MAX_UPLOAD_BYTE_COUNT) return 'too_large';
-  return isKnownFingerprint(fingerprint) ? 'duplicate' : null;
-}
-
-/** Keeps only the values that differ from the batch's, so that the others still follow it. */
+/**
+ * Keeps the values that differ from the batch's, so that the others still follow it. An earlier
+ * override that was not edited also stays, even if the batch has since taken the same value.
+ */
 export function getOverrides(
   values: Required<PhotoOverrides>,
   batchValues: Required<PhotoOverrides>,
+  earlierOverrides: PhotoOverrides,
 ): PhotoOverrides {
-  const changedFields = OVERRIDABLE_FIELDS.filter(
-    (field) => JSON.stringify(values[field]) !== JSON.stringify(batchValues[field]),
+  const isEqual = (first: unknown, second: unknown) =>
+    JSON.stringify(first) === JSON.stringify(second);
+  const overriddenFields = OVERRIDABLE_FIELDS.filter(
+    (field) =>
+      !isEqual(values[field], batchValues[field]) ||
+      isEqual(values[field], earlierOverrides[field]),
   );
-  return Object.fromEntries(changedFields.map((field) => [field, values[field]]));
+  return Object.fromEntries(overriddenFields.map((field) => [field, values[field]]));
 }
