@@ -11,6 +11,7 @@ import {
   getDoneJobs,
   openComposer,
   openUploads,
+  stallStaging,
   submitComposer,
   throttleUploads,
   uploadPhotos,
@@ -118,6 +119,21 @@ test('an upload finishes after the app is closed during its transfer', async ({
   expect(await getSimulator('flickr').listUploads()).toHaveLength(1);
 });
 
+test('photos that were not copied when the app closed are reported', async ({ page }) => {
+  const files = [await createPhotoFile(page, 'one.jpg'), await createPhotoFile(page, 'two.jpg')];
+  await openComposer(page, files, 'Files');
+  await choosePrivacy(page, 'Only me');
+  await stallStaging(page, { afterFileCount: 1 });
+  await getButton(page, 'Upload 2 photos').click();
+  await expect(page.getByText('Copying 2 of 2')).toBeVisible();
+
+  await page.reload();
+  await getButton(page, /Open Uploads$/).click();
+
+  await expect(page.getByText('1 photo wasn’t added')).toBeVisible();
+  await expect(getDoneJobs(page)).toHaveCount(1, UPLOAD_TIMEOUT);
+});
+
 test('a lost response leaves exactly one photo', async ({ page, getSimulator }) => {
   const file = await createPhotoFile(page, 'one.jpg');
   await page.route(
@@ -203,6 +219,7 @@ test('an uploaded photo appears in the grid without a refresh', async ({ page })
 });
 
 test('the composer lists 600 files without rendering them all', async ({ page }) => {
+  test.slow();
   const { buffer, mimeType } = await createPhotoFile(page, 'card.jpg', { width: 40 });
   const files = Array.from({ length: 600 }, (_, index) => ({
     name: `${index}.jpg`,

@@ -5,6 +5,11 @@ import { getButton } from './library';
 
 export type UploadFile = { name: string; mimeType: string; buffer: Buffer };
 
+type Source = 'Library' | 'Files';
+
+/** Passing hundreds of files to the page, and reading them, exceeds the default timeouts. */
+const FILE_TIMEOUT = { timeout: 120_000 };
+
 type PhotoOptions = ExifValues & {
   /** The image is noise, which takes about 2 MB per million pixels. */
   width?: number;
@@ -32,17 +37,22 @@ export async function createPhotoFile(
   return { name, mimeType: 'image/jpeg', buffer: insertExifSegment(jpeg, exifValues) };
 }
 
+/** Presses a source in the composer and answers the file chooser that stands in for it. */
+export async function chooseFiles(page: Page, source: Source, files: UploadFile[]): Promise<void> {
+  const chooserOpened = page.waitForEvent('filechooser');
+  await getButton(page, new RegExp(`^${source},`)).click();
+  await (await chooserOpened).setFiles(files, FILE_TIMEOUT);
+}
+
 /** Opens the composer from the tab bar and chooses `files`. */
 export async function openComposer(
   page: Page,
   files: UploadFile[],
-  source: 'Library' | 'Files' = 'Library',
+  source: Source = 'Library',
 ): Promise<void> {
   await page.getByRole('tab', { name: 'Upload' }).click();
-  const chooserOpened = page.waitForEvent('filechooser');
-  await getButton(page, new RegExp(`^${source},`)).click();
-  await (await chooserOpened).setFiles(files);
-  await expect(page.getByText(/^[\d,]+ originals? ·/)).toBeVisible();
+  await chooseFiles(page, source, files);
+  await expect(page.getByText(/^[\d,]+ originals? ·/)).toBeVisible(FILE_TIMEOUT);
 }
 
 export async function choosePrivacy(page: Page, label: string): Promise<void> {
@@ -94,4 +104,19 @@ export async function throttleUploads(
     uploadThroughput: bytesPerSecond,
   });
   return () => session.detach();
+}
+
+/** Makes every copy after the first `afterFileCount` hang, until the page reloads. */
+export async function stallStaging(
+  page: Page,
+  { afterFileCount }: { afterFileCount: number },
+): Promise<void> {
+  await page.evaluate((remainingCount) => {
+    // The preview's file system keeps its files in Cache Storage.
+    const { put } = Cache.prototype;
+    Cache.prototype.put = function (request, response) {
+      const isStalled = String(request).includes('uploads') && remainingCount-- <= 0;
+      return isStalled ? new Promise(() => undefined) : put.call(this, request, response);
+    };
+  }, afterFileCount);
 }
