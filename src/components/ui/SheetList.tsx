@@ -1,6 +1,8 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 
+import { ListCell } from '../lists/ListCell';
+
 /** A virtualised list for a `Sheet` with `hasList`. */
 export function SheetList<Item>(props: FlashListProps<Item>) {
   const ScrollComponent = useBottomSheetScrollableCreator();
@@ -8,6 +10,7 @@ export function SheetList<Item>(props: FlashListProps<Item>) {
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={ListCell}
       renderScrollComponent={ScrollComponent}
       {...props}
     />
