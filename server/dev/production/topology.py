@@ -105,6 +105,7 @@ def _define_topology(directory: Path, options: TopologyOptions, database_url: st
         "UPLOAD_DIRECTORY": str(directory / "uploads"),
         "MEDIA_CACHE_DIRECTORY": str(directory / "media"),
         "OPERATOR_EMAIL": "",
+        "TMPDIR": str(directory),
         # Without cached bytecode, every process compiles its libraries again at each start.
         "PYTHONDONTWRITEBYTECODE": "",
         **options.settings,
