@@ -48,6 +48,15 @@ describe('removing an account', () => {
     expect(device.imageCache.byteCount).toBe(0);
   });
 
+  test('deletes the file that was last shared', async () => {
+    const { device, removeAccount } = await createHarness();
+    await device.fileSystem.writeText('export/Photo-1.jpeg', 'image');
+
+    await removeAccount();
+
+    expect(listFilePaths(device, 'export')).toEqual([]);
+  });
+
   test('keeps another account’s copy of the same photo', async () => {
     const { cachePolicy, index, removeAccount } = await createHarness();
     await cachePolicy.recordViewedPhoto(photo);

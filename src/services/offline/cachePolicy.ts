@@ -98,6 +98,12 @@ export function createCachePolicy(dependencies: Dependencies) {
       await evictPhotos();
     },
 
+    /** Deletes the copy of `photo`, unless a saved album holds it. */
+    evictPhoto: (photo: Photo): Promise<void> =>
+      photoCache.removePhotos((entries) =>
+        entries.filter((entry) => entry.id === getOfflineId(photo) && !isPinned(entry)),
+      ),
+
     /** Deletes everything that can be loaded again, except saved albums. */
     async clearCache(): Promise<void> {
       await photoCache.removePhotos((entries) => entries.filter((entry) => !isPinned(entry)));

@@ -1,11 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { DeviceAdapters } from '../../device/deviceAdapters';
+import type { Account } from '../../types/api';
 import type { AccountStore } from '../accounts/accountStore';
 import type { ApiClient } from '../api/apiClient';
 import { isNetworkError } from '../api/apiError';
 import type { GetImageRequest } from '../api/imageRequest';
 import { queryKeys } from '../api/queryKeys';
+import { deleteExportedFile } from '../sharing/downloadPhotoFile';
 import type { StackStore } from '../stack/stackStore';
 import { getOfflineId } from './cacheEntry';
 import { createCacheIndex, type CacheIndexState } from './cacheIndex';
@@ -32,6 +34,12 @@ type Dependencies = {
 };
 
 export type OfflineServices = ReturnType<typeof createOfflineServices>;
+
+type AccountsState = { accounts: Account[] };
+
+function countActiveAccounts({ accounts }: AccountsState): number {
+  return accounts.filter(({ status }) => status === 'active').length;
+}
 
 export function createOfflineServices(dependencies: Dependencies) {
   const { accountStore, api, device, getImageRequest, queryClient, reachability, stack } =
@@ -75,6 +83,12 @@ export function createOfflineServices(dependencies: Dependencies) {
     if (hasChanged) void savedAlbums.updateAlbum(STACK_MANIFEST_ID);
   }
 
+  function handleAccountsChange(state: AccountsState, previousState: AccountsState): void {
+    updateSavedStack();
+    const hasSignedIn = countActiveAccounts(state) > countActiveAccounts(previousState);
+    if (hasSignedIn) savedAlbums.resumeDownloads();
+  }
+
   async function deleteAccountData(accountId: string): Promise<void> {
     for (const { id, album } of manifests.store.getState().manifests) {
       if (album?.accountId === accountId) await savedAlbums.removeAlbum(id);
@@ -84,9 +98,11 @@ export function createOfflineServices(dependencies: Dependencies) {
     );
     await storedPages.removePages(queryKeys.account(accountId));
     await cachePolicy.clearImageCache();
+    await deleteExportedFile(device.fileSystem);
   }
 
   async function runLaunchMaintenance(): Promise<void> {
+    await deleteExportedFile(device.fileSystem);
     await photoCache.ensureRepaired();
     if (reachability.store.getState().isOffline) return;
     savedAlbums.resumeDownloads();
@@ -108,7 +124,7 @@ export function createOfflineServices(dependencies: Dependencies) {
         reachability.store.subscribe(handleReachabilityChange),
         index.store.subscribe(handleIndexChange),
         stack.store.subscribe(updateSavedStack),
-        accountStore.store.subscribe(updateSavedStack),
+        accountStore.store.subscribe(handleAccountsChange),
         accountStore.onAccountRemoved(deleteAccountData),
         savedAlbums.pauseDownloads,
       ];

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import type { FileSystem } from '../../device/fileSystem';
-import type { FileTransfer } from '../../device/fileTransfer';
+import type { FileDownloadRequest, FileTransfer } from '../../device/fileTransfer';
+import type { ImageCache } from '../../device/imageCache';
 import type { Photo } from '../../types/api';
 import type { GetImageRequest } from '../api/imageRequest';
-import { downloadImage } from '../files/downloadImage';
+import { copyImage, downloadImage } from '../files/downloadImage';
 import { photoDetailsSchema, photoSchema } from '../photos/recordSchemas';
 import { getOfflineId, getRevision, type CacheEntry } from './cacheEntry';
 import { createFileName, readJsonFile, writeJsonFile } from './jsonFile';
@@ -64,12 +65,15 @@ type Dependencies = {
   fileSystem: FileSystem;
   fileTransfer: FileTransfer;
   getImageRequest: GetImageRequest;
+  imageCache: ImageCache;
 };
 
 export type PhotoFiles = ReturnType<typeof createPhotoFiles>;
 
 /** A photo on disk is a large image, usually a thumbnail, and a JSON file with its API records. */
-export function createPhotoFiles({ fileSystem, fileTransfer, getImageRequest }: Dependencies) {
+export function createPhotoFiles(dependencies: Dependencies) {
+  const { fileSystem, getImageRequest, imageCache } = dependencies;
+
   async function deleteFiles(location: FileLocation): Promise<void> {
     await Promise.all(listFilePaths(location).map((path) => fileSystem.deleteFile(path)));
   }
@@ -84,19 +88,28 @@ export function createPhotoFiles({ fileSystem, fileTransfer, getImageRequest }: 
     await writeJsonFile(fileSystem, filePath + RECORD_SUFFIX, record);
   }
 
+  /** Copies the image library's file, so that an image that was shown is not transferred again. */
+  async function saveImage(request: FileDownloadRequest): Promise<unknown> {
+    const cachedUri = await imageCache.findFileUri(request.url);
+    const startDownload = () => downloadImage(dependencies, request);
+    if (cachedUri === null) return startDownload();
+    // The library can evict its file at any time.
+    return copyImage(fileSystem, cachedUri, request.path).catch(startDownload);
+  }
+
   /** Stores all of the photo's files under a new name, or rejects and leaves none. */
   async function downloadFiles(record: PhotoRecord, signal?: AbortSignal) {
     const { photo } = record;
     const description = describePhoto(photo, `${PHOTOS_DIRECTORY}/${createFileName()}`);
     const thumbnail = findThumbnail(photo);
-    const downloadUrl = (url: string, path: string) => {
+    const saveUrl = (url: string, path: string) => {
       const { uri, headers } = getImageRequest(url, photo.accountId);
-      return downloadImage({ fileSystem, fileTransfer }, { url: uri, path, headers, signal });
+      return saveImage({ url: uri, path, headers, signal });
     };
 
     try {
-      await downloadUrl(photo.largeUrl, getLargePath(description.filePath));
-      if (thumbnail) await downloadUrl(thumbnail.url, getThumbnailPath(description.filePath));
+      await saveUrl(photo.largeUrl, getLargePath(description.filePath));
+      if (thumbnail) await saveUrl(thumbnail.url, getThumbnailPath(description.filePath));
       await writeRecord(description.filePath, record);
       return description;
     } catch (error) {

@@ -1,9 +1,12 @@
+import { createFakeFileSystem } from '../../../dev/fake-device/fileSystem';
+import { createFakeFileTransfer } from '../../../dev/fake-device/fileTransfer';
 import { createFakeNetwork, OFFLINE, WIFI } from '../../../dev/fake-device/network';
 import {
   createFakeServer,
   FAKE_API_URL,
   type Fault,
 } from '../../../dev/fake-server/createFakeServer';
+import { monitorUploads } from './monitorUploads';
 import {
   createReachability,
   PROBE_INTERVAL_MS,
@@ -12,6 +15,15 @@ import {
 } from './reachability';
 
 const PHOTOS_URL = `${FAKE_API_URL}/photos?tab=explore`;
+const UPLOAD_REQUEST = {
+  url: `${FAKE_API_URL}/uploads`,
+  path: 'uploads/original.jpg',
+  mimeType: 'image/jpeg',
+  headers: {},
+  fields: {},
+  signal: new AbortController().signal,
+  onProgress: jest.fn(),
+};
 
 beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => void jest.useRealTimers());
@@ -28,6 +40,7 @@ async function startReachability({
   const stop = reachability.start();
   await jest.advanceTimersByTimeAsync(0);
   return {
+    reachability,
     server,
     network,
     stop,
@@ -89,6 +102,28 @@ test('stays online when the probe times out while another request succeeds', asy
   await jest.advanceTimersByTimeAsync(PROBE_TIMEOUT_MS);
 
   expect(isOffline()).toBe(false);
+});
+
+test('stays online when the probe times out while an upload makes progress', async () => {
+  const { isOffline, reachability } = await startReachability({ fault: { kind: 'stall' } });
+  const fileTransfer = createFakeFileTransfer(createFakeFileSystem());
+  const uploadFile = jest.spyOn(fileTransfer, 'uploadFile').mockReturnValue(new Promise(() => {}));
+  void monitorUploads(fileTransfer, reachability).uploadFile(UPLOAD_REQUEST);
+
+  uploadFile.mock.lastCall?.[0].onProgress(0.5);
+  await jest.advanceTimersByTimeAsync(PROBE_TIMEOUT_MS);
+
+  expect(isOffline()).toBe(false);
+});
+
+test('is offline once a captive portal starts to answer in the server’s place', async () => {
+  const { isOffline, requestPhotos, server } = await startReachability();
+  server.addFault({ kind: 'html', status: 200 });
+
+  await requestPhotos();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(isOffline()).toBe(true);
 });
 
 test('rejects a waiting request once the server proves unreachable', async () => {

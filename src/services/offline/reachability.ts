@@ -21,6 +21,8 @@ export type Reachability = {
   start(): () => void;
   /** Probes the server now and updates `store`. Concurrent calls share one probe. */
   checkServer(): Promise<void>;
+  /** Notes that data is reaching the server, so that a probe which times out meanwhile is ignored. */
+  recordActivity(): void;
   /** The `fetch` for the API client. A failed or slow request triggers a probe. */
   fetch: Fetch;
 };
@@ -38,7 +40,11 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
   let activeProbe: AbortController | null = null;
   let probeResult = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let successCount = 0;
+  let activityCount = 0;
+
+  function recordActivity(): void {
+    activityCount += 1;
+  }
 
   function publishState(isOffline: boolean): void {
     if (isOffline !== store.getState().isOffline) store.setState({ isOffline });
@@ -51,12 +57,12 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
   }
 
   async function runProbe(signal: AbortSignal): Promise<void> {
-    const initialSuccessCount = successCount;
+    const initialActivityCount = activityCount;
     const isHealthy = await isServerHealthy(fetch, new Request(`${apiUrl}/health`, { signal }));
     if (signal.aborted) return;
     activeProbe = null;
-    // On a congested connection the probe can time out while other requests succeed.
-    publishState(!isHealthy && successCount === initialSuccessCount);
+    // On a congested connection the probe can time out while other requests make progress.
+    publishState(!isHealthy && activityCount === initialActivityCount);
     if (store.getState().isOffline) retryTimer = setTimeout(checkServer, PROBE_INTERVAL_MS);
   }
 
@@ -82,8 +88,8 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
       const response = await (init.method === 'GET'
         ? fetchWhileOnline(url, init)
         : fetch(url, init));
-      if (response.ok) successCount += 1;
-      else if (response.status >= 500) void checkServer();
+      if (response.status < 500 && isApiResponse(response)) recordActivity();
+      else void checkServer();
       return response;
     } catch (error) {
       if (!init.signal?.aborted) void checkServer();
@@ -106,6 +112,7 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
   return {
     store,
     checkServer,
+    recordActivity,
     fetch: monitoredFetch,
     async load() {
       isConnected = (await network.getState()).isConnected;
@@ -124,7 +131,11 @@ export function createReachability({ apiUrl, fetch, network }: Dependencies): Re
   };
 }
 
-/** A captive portal answers 200 with an HTML page, so the body must be JSON too. */
+/** The API sends JSON or no content. A proxy or a captive portal sends HTML, even with status 200. */
+function isApiResponse({ status, headers }: Response): boolean {
+  return status === 204 || headers.get('content-type')?.includes('json') === true;
+}
+
 async function isServerHealthy(fetch: Fetch, request: Request): Promise<boolean> {
   try {
     const response = await fetchWithTimeout(fetch, request, PROBE_TIMEOUT_MS);

@@ -10,6 +10,10 @@ export function getSavedAlbumTitle(album: Album | null): string {
   return album ? getDisplayTitle(album) : 'Stack';
 }
 
+export function getSaveActionLabel(album: Album | null): string {
+  return album ? 'Save album for offline' : 'Save for offline';
+}
+
 export function getDownloadErrorMessage(error: unknown): string {
   if (error instanceof DiskFullError)
     return 'This device is full. Free some space, then try again.';

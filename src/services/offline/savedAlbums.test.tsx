@@ -1,6 +1,12 @@
 import { createJpegBytes } from '../../../dev/fake-device/fileTransfer';
 import { OFFLINE, WIFI } from '../../../dev/fake-device/network';
-import { buildAlbum, buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { getSessionToken } from '../../../dev/fake-server/data';
+import {
+  buildAccount,
+  buildAlbum,
+  buildPhoto,
+  buildPhotos,
+} from '../../../dev/fake-server/records';
 import {
   buildAlbumData,
   createOfflineHarness,
@@ -148,6 +154,24 @@ describe('a failure', () => {
       error: expect.any(DiskFullError),
     });
     expect(device.fileTransfer.downloadRequests).toEqual([]);
+  });
+
+  test('from an expired sign-in is retried once the user signs in again', async () => {
+    const account = buildAccount();
+    const ownAlbum = buildAlbum(1, { accountId: account.id });
+    const { server, services } = await createOfflineHarness({
+      accounts: [account],
+      ...buildAlbumData([[first]]),
+    });
+    server.expireAccount(account.id);
+    await saveAlbum(services, ownAlbum);
+    expect(getSummary(services, ownAlbum)?.status).toBe('failed');
+
+    server.data.accounts = [account];
+    await services.accountStore.saveAccount(account, getSessionToken(account.id));
+
+    await waitUntil(() => getSummary(services, ownAlbum)?.status !== 'saving');
+    expect(getSummary(services, ownAlbum)?.status).toBe('saved');
   });
 
   test('to reach the server pauses the download instead of failing it', async () => {

@@ -105,7 +105,8 @@ export function createSavedAlbums(dependencies: Dependencies) {
     resumeDownloads(): void {
       const { entries } = index.store.getState();
       for (const manifest of manifests.store.getState().manifests) {
-        if (!isManifestComplete(manifest, entries)) void updateAlbum(manifest.id);
+        const isActive = abortControllers.has(manifest.id);
+        if (!isActive && !isManifestComplete(manifest, entries)) void updateAlbum(manifest.id);
       }
     },
 

@@ -53,6 +53,27 @@ describe('a viewed photo', () => {
     ]);
   });
 
+  test('is copied from the image library’s cache instead of being downloaded again', async () => {
+    const harness = await createHarness();
+    const { fileSystem, fileTransfer, imageCache } = harness.device;
+    imageCache.fileUrisByUrl.set(first.largeUrl, 'file:///cache/1');
+    fileSystem.externalFiles.set('file:///cache/1', createJpegBytes());
+
+    await viewPhotos(harness, [first]);
+
+    expect(harness.isCached(first)).toBe(true);
+    expect(fileTransfer.downloadRequests.map(({ url }) => url)).not.toContain(first.largeUrl);
+  });
+
+  test('is downloaded when the image library has just evicted its file', async () => {
+    const harness = await createHarness();
+    harness.device.imageCache.fileUrisByUrl.set(first.largeUrl, 'file:///cache/missing');
+
+    await viewPhotos(harness, [first]);
+
+    expect(harness.isCached(first)).toBe(true);
+  });
+
   test('resolves to its thumbnail only where that covers the size', async () => {
     const harness = await createHarness();
     await viewPhotos(harness, [first]);

@@ -20,8 +20,12 @@ export function buildFileName(title: string, mimeType: string): string {
   return `${baseName}.${mimeType.replace('image/', '')}`;
 }
 
+export function deleteExportedFile(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.deleteDirectory(EXPORT_DIRECTORY);
+}
+
 /**
- * Downloads a photo for another app to read. The file stays until the next download replaces it,
+ * Downloads a photo for another app to read. The file stays until the next download or launch,
  * because a share target may read it after the share sheet has closed.
  */
 export async function downloadPhotoFile(
@@ -30,7 +34,7 @@ export async function downloadPhotoFile(
 ): Promise<PhotoFile> {
   const { fileSystem } = dependencies;
   const downloadPath = `${EXPORT_DIRECTORY}/download`;
-  await fileSystem.deleteDirectory(EXPORT_DIRECTORY);
+  await deleteExportedFile(fileSystem);
   const request = { url: image.uri, headers: image.headers, path: downloadPath, signal };
   const { mimeType } = await downloadImage(dependencies, request);
 
