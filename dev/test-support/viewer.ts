@@ -30,6 +30,13 @@ export async function adjustPager(actionName: 'increment' | 'decrement'): Promis
   await fireEvent(getPager(), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
+/** Reports the outcome of loading the large image of the page at `index`. */
+export async function finishImageLoad(index: number, outcome: 'load' | 'error'): Promise<void> {
+  const nativeEvent =
+    outcome === 'load' ? { source: { width: 2048, height: 1365 } } : { error: '404' };
+  await fireEvent(await screen.findByTestId(`viewer-image-${index}`), outcome, { nativeEvent });
+}
+
 /** Drags the photo and releases it at rest. */
 export async function dragPager(translationX: number, translationY: number): Promise<void> {
   const end = { translationX, translationY, velocityX: 0, velocityY: 0 };

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { ConnectionState } from '../../../src/device/network';
 import type { Album } from '../../../src/types/api';
+import { OFFLINE } from '../../fake-device/network';
 import type { RenderedApp, TestRoute } from '../renderApp';
 import { saveAlbum } from './offlineHarness';
 
@@ -13,6 +14,11 @@ export function getAlbumRoute({ accountId, id }: Album): TestRoute {
 
 export function setConnection({ device }: RenderedApp, state: ConnectionState): Promise<void> {
   return act(() => device.network.setState(state));
+}
+
+export async function relaunchOffline(app: RenderedApp, route?: TestRoute): Promise<RenderedApp> {
+  await setConnection(app, OFFLINE);
+  return app.relaunch({ route });
 }
 
 export function saveAlbumInApp({ services }: RenderedApp, album: Album | null): Promise<void> {

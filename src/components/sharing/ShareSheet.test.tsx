@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { StoredPhoto } from '../../../dev/fake-server/data';
-import { buildAccount, buildPhoto } from '../../../dev/fake-server/records';
+import { buildAccount, buildAlbum, buildPhoto } from '../../../dev/fake-server/records';
+import { buildAlbumData } from '../../../dev/test-support/offline/offlineHarness';
+import { getAlbumRoute } from '../../../dev/test-support/offline/screenHelpers';
 import { pressButton } from '../../../dev/test-support/pressButton';
+import { renderApp } from '../../../dev/test-support/renderApp';
 import { renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
@@ -93,4 +96,27 @@ test('an error page is not saved as a photo', async () => {
   await pressFileAction('Save to photo library');
   await screen.findByText(/That didn’t work/);
   expect(device.sharing.saveToLibrary).not.toHaveBeenCalled();
+});
+
+describe('for an album', () => {
+  const album = buildAlbum(1);
+
+  async function openAlbumShareSheet() {
+    const data = buildAlbumData([[buildPhoto(1)]]);
+    const app = await renderApp({ route: getAlbumRoute(album), data });
+    await pressButton(/^Share/);
+    await screen.findByRole('heading', { name: 'Share album' });
+    return app;
+  }
+
+  test('other apps receive the album’s web page', async () => {
+    const { device } = await openAlbumShareSheet();
+    await pressButton('Other apps');
+    expect(device.sharing.shareText).toHaveBeenCalledWith(`Album 1\n${album.link}`, 'Album 1');
+  });
+
+  test('no file is offered', async () => {
+    await openAlbumShareSheet();
+    expect(screen.queryByRole('button', { name: 'Share the file' })).not.toBeOnTheScreen();
+  });
 });

@@ -35,7 +35,12 @@ function SlideLayer({ image }: { image: ImageRef }) {
     <Animated.View style={[StyleSheet.absoluteFill, style]}>
       {/* Opaque, so that a wider previous photo fades out at the sides too. */}
       <View className="flex-1 bg-black">
-        <Image source={image} contentFit="contain" alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={image}
+          contentFit="contain"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </Animated.View>
   );

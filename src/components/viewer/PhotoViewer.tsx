@@ -1,11 +1,12 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRecordViewedPhoto } from '../../hooks/offline/useRecordViewedPhoto';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useLayout } from '../../hooks/useLayout';
 import type { PagedList } from '../../hooks/usePagedList';
@@ -40,22 +41,23 @@ export function PhotoViewer(props: PhotoViewerProps) {
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const layout = useViewerLayout(isInfoOpen, areControlsVisible);
   const loads = useImageLoads();
+  useRecordViewedPhoto(photo, photo.id in loads.sizes);
   const { dragY, backdropStyle, controlsStyle } = useDismissStyles();
 
   const sheetRef = useRef<BottomSheet>(null);
   const sheetIndex = useSharedValue(CLOSED_SHEET_INDEX);
   const isSheetOpen = isInfoOpen && !layout.canDockInfo;
-  const closeSheet = useCallback(() => sheetRef.current?.close(), []);
+  const closeSheet = (): void => sheetRef.current?.close();
   useAndroidBackButton(isSheetOpen && isFocused, closeSheet);
+  const closeTopLayer = isSheetOpen ? closeSheet : onClose;
 
   function handleVerticalSwipe(direction: 'up' | 'down'): void {
     if (direction === 'up') setIsInfoOpen(true);
-    else if (isSheetOpen) closeSheet();
-    else onClose();
+    else closeTopLayer();
   }
 
   return (
-    <View className="flex-1 overflow-hidden" onAccessibilityEscape={onClose}>
+    <View className="flex-1 overflow-hidden" onAccessibilityEscape={closeTopLayer}>
       {isFocused && <StatusBar style="light" hidden={!areControlsVisible} animated />}
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <View className="flex-1 bg-black" />

@@ -8,6 +8,7 @@ import {
   getOwnerFields,
 } from '../../../dev/fake-server/records';
 import { pressButton } from '../../../dev/test-support/pressButton';
+import { renderApp } from '../../../dev/test-support/renderApp';
 import { getPager, renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
@@ -79,6 +80,21 @@ test('Favourite saves the favourite on the service', async () => {
   await screen.findByText('Added to Favourites');
   expect(queryButton('Favourited')).toBeOnTheScreen();
   expect(server.data.photos[0]?.isFavourite).toBe(true);
+});
+
+test('a photo in the loaded Favourites list shows as a favourite in other lists', async () => {
+  await renderApp({
+    route: { name: 'Library', params: { accountId: account.id } },
+    data: { accounts: [account], photos: [{ ...buildPhoto(1), isFavourite: true }] },
+  });
+  await pressButton('Favourites', 'tab');
+  await screen.findByRole('button', { name: 'Photo 1' });
+  await pressButton('Back');
+  await pressButton(/^Explore/);
+
+  await pressButton('Photo 1');
+
+  expect(await screen.findByRole('button', { name: 'Favourited' })).toBeOnTheScreen();
 });
 
 test('a failed favourite is reported and undone', async () => {

@@ -29,7 +29,7 @@ export function ViewerActions(props: ViewerActionsProps) {
   const isOffline = useIsOffline();
   const isInStack = useIsInStack(photo.id);
   const { addToStack } = useStackActions();
-  const { isFavourite, toggleFavourite } = useFavourite(photo, source);
+  const { isFavourite, toggleFavourite } = useFavourite(photo);
   const isSignedIn = account?.status === 'active';
 
   return (

@@ -13,7 +13,7 @@ export function ViewerMenu({ isOpen, onClose, photo }: ViewerMenuProps) {
   const isInStack = useIsInStack(photo.id);
   const { toggleInStack } = useStackActions();
   const { serviceName, openOwner, openWebPage } = usePhotoLinks(photo);
-  const createHandler = (action: () => void) => (): void => {
+  const createClosingHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -24,13 +24,13 @@ export function ViewerMenu({ isOpen, onClose, photo }: ViewerMenuProps) {
         icon={isInStack ? 'remove-circle-outline' : 'layers-outline'}
         title={isInStack ? 'Remove from stack' : 'Add to stack'}
         trailing={null}
-        onPress={createHandler(() => toggleInStack(photo))}
+        onPress={createClosingHandler(() => toggleInStack(photo))}
       />
       {openOwner && (
         <ListRow
           icon="person-outline"
           title={`More from ${photo.ownerName}`}
-          onPress={createHandler(openOwner)}
+          onPress={createClosingHandler(openOwner)}
         />
       )}
       {openWebPage && (
@@ -38,7 +38,7 @@ export function ViewerMenu({ isOpen, onClose, photo }: ViewerMenuProps) {
           role="link"
           icon="open-outline"
           title={`View on ${serviceName}`}
-          onPress={createHandler(openWebPage)}
+          onPress={createClosingHandler(openWebPage)}
         />
       )}
       <PhotoFileRows photo={photo} onFinish={onClose} />

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildAccount, buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
 import { pressButton } from '../../../dev/test-support/pressButton';
 import type { RenderedApp } from '../../../dev/test-support/renderApp';
-import { adjustPager, renderViewer } from '../../../dev/test-support/viewer';
+import { adjustPager, finishImageLoad, renderViewer } from '../../../dev/test-support/viewer';
 
 const account = buildAccount();
 
@@ -24,6 +24,13 @@ test('a stack photo that was deleted remotely says so', async () => {
   const app = await stackPrivatePhoto();
   app.server.data.photos = [];
   await openStackPhoto(app);
+  expect(await screen.findByText('This photo was deleted or made private.')).toBeOnTheScreen();
+});
+
+test('a listed photo whose image fails because it was deleted says so', async () => {
+  const { server } = await renderViewer();
+  server.data.photos = [];
+  await finishImageLoad(0, 'error');
   expect(await screen.findByText('This photo was deleted or made private.')).toBeOnTheScreen();
 });
 

@@ -10,7 +10,7 @@ import type { PhotoSource } from '../../services/photos/photoSource';
 import type { Photo } from '../../types/api';
 import { Banner } from '../ui/Banner';
 
-export const PHOTO_GONE_MESSAGE = 'This photo was deleted or made private.';
+export const PHOTO_NOT_FOUND_MESSAGE = 'This photo was deleted or made private.';
 
 type ViewerNoticeProps = {
   source: PhotoSource;
@@ -34,12 +34,12 @@ function useNotice({ source, list, photo, loads }: ViewerNoticeProps): Notice | 
   const isOffline = useIsOffline();
   const signInPrompt = useSignInPrompt(photo);
   const hasImageFailed = loads.failedPhotoIds.includes(photo.id);
-  // A stack item can outlive its photo, and only the service knows whether it has.
-  const needsCheck = source.kind === 'stack' && !isOffline && !signInPrompt;
-  const details = useSettledPhotoDetails(photo, needsCheck);
+  // A stack item or a stored page can outlive its photo; only the service knows whether it has.
+  const mayBeDeleted = source.kind === 'stack' || hasImageFailed;
+  const details = useSettledPhotoDetails(photo, mayBeDeleted && !isOffline && !signInPrompt);
 
   if (signInPrompt && !isOffline) return signInPrompt;
-  if (isNotFoundError(details.error)) return { message: PHOTO_GONE_MESSAGE };
+  if (isNotFoundError(details.error)) return { message: PHOTO_NOT_FOUND_MESSAGE };
   if (hasImageFailed) {
     const message = isOffline
       ? 'The full-size photo isn’t saved on this device.'

@@ -35,6 +35,17 @@ test('says how many items are not public before it opens the composer', async ()
   expect(device.links.openUrl).toHaveBeenCalledTimes(1);
 });
 
+test('lists an item without a web page by its title, never by an image URL', async () => {
+  const photo = buildPhoto(1, { link: null, largeUrl: 'https://images.test/1.jpg?token=secret' });
+  const { device } = await renderStack([photo]);
+
+  await pressButton('Email all');
+  await pressButton('Write email');
+
+  const [url = ''] = device.links.openUrl.mock.lastCall ?? [];
+  expect(new URL(url).searchParams.get('body')).toBe('Photo 1');
+});
+
 test('offers the share sheet when there is no mail app', async () => {
   const { device, expectedText } = await renderStack(buildPhotos(2));
   device.links.openUrl.mockRejectedValue(new Error('No handler.'));

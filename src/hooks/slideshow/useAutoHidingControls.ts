@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const HIDE_DELAY_MS = 4000;
+export const HIDE_DELAY_MS = 4000;
 
 type AutoHidingControls = {
   isVisible: boolean;

@@ -10,6 +10,7 @@ import {
   type SlideshowPlayer,
 } from '../../services/slideshow/player';
 import type { Photo } from '../../types/api';
+import { useReachabilityChange } from '../offline/useReachabilityChange';
 import type { PagedList } from '../usePagedList';
 
 /** The next page loads while this many photos remain. Shuffle keeps more to choose from. */
@@ -23,15 +24,7 @@ export type Slideshow = PlayerState<ImageRef> & {
 
 /** Plays `list` for as long as the caller is mounted, loading further pages as it goes. */
 export function useSlideshow(list: PagedList<Photo>, startPhotoId: string | undefined): Slideshow {
-  const { getImageRequest, offline } = useServices();
-
-  function loadImage(photo: Photo): Promise<ImageRef> {
-    const savedUri = offline.photoCache.findImageUri(getOfflineId(photo));
-    return Image.loadAsync(
-      savedUri ? { uri: savedUri } : getImageRequest(photo.largeUrl, photo.accountId),
-    );
-  }
-
+  const loadImage = useImageLoader();
   const [player] = useState(() =>
     createSlideshowPlayer({ startPhotoId, loadImage, random: Math.random }),
   );
@@ -42,6 +35,9 @@ export function useSlideshow(list: PagedList<Photo>, startPhotoId: string | unde
   const isComplete = !hasNextPage || Boolean(nextPageError);
   useEffect(() => player.setPhotos(items, isComplete), [player, items, isComplete]);
   useEffect(() => player.stop, [player]);
+  useReachabilityChange(() => {
+    if (state.status === 'failed') player.retry();
+  });
 
   const remainingCount = state.sequence?.upcoming.length;
   const prefetchCount = state.isShuffled ? SHUFFLE_PREFETCH_PHOTO_COUNT : PREFETCH_PHOTO_COUNT;
@@ -53,4 +49,15 @@ export function useSlideshow(list: PagedList<Photo>, startPhotoId: string | unde
 
   const nextId = state.status === 'loading' ? currentId : state.sequence?.upcoming[0];
   return { ...state, player, nextPhoto: items.find((photo) => photo.id === nextId) };
+}
+
+function useImageLoader(): (photo: Photo) => Promise<ImageRef> {
+  const { getImageRequest, offline } = useServices();
+  return (photo) => {
+    const savedUri = offline.photoCache.findImageUri(getOfflineId(photo));
+    if (savedUri) return Image.loadAsync({ uri: savedUri });
+    // Offline, only the stack lists a photo without a saved copy, and its thumbnail is on the disk.
+    const url = offline.reachability.store.getState().isOffline ? photo.thumbUrl : photo.largeUrl;
+    return Image.loadAsync(getImageRequest(url, photo.accountId));
+  };
 }

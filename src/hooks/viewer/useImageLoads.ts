@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import type { Size } from '../../utils/zoomGeometry';
+import { useReachabilityChange } from '../offline/useReachabilityChange';
 
 export type ImageLoads = {
-  /** The decoded size of each photo by id, for services that report no dimensions. */
+  /** The decoded size of each loaded photo by id. Some services report no dimensions. */
   sizes: Partial<Record<string, Size>>;
   failedPhotoIds: string[];
   recordLoad: (photoId: string, size: Size) => void;
@@ -15,12 +16,15 @@ export type ImageLoads = {
 export function useImageLoads(): ImageLoads {
   const [sizes, setSizes] = useState<ImageLoads['sizes']>({});
   const [failedPhotoIds, setFailedPhotoIds] = useState<string[]>([]);
+  const retryFailures = (): void => setFailedPhotoIds([]);
+  useReachabilityChange(retryFailures);
+
   return {
     sizes,
     failedPhotoIds,
     recordLoad: (photoId, { width, height }) =>
       setSizes((current) => ({ ...current, [photoId]: { width, height } })),
     recordFailure: (photoId) => setFailedPhotoIds((current) => [...current, photoId]),
-    retryFailures: () => setFailedPhotoIds([]),
+    retryFailures,
   };
 }

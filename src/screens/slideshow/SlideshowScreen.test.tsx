@@ -2,7 +2,9 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image, type ImageRef } from 'expo-image';
 import { useKeepAwake } from 'expo-keep-awake';
 
+import { OFFLINE, WIFI } from '../../../dev/fake-device/network';
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
+import { relaunchOffline, setConnection } from '../../../dev/test-support/offline/screenHelpers';
 import { pressButton } from '../../../dev/test-support/pressButton';
 import { renderApp } from '../../../dev/test-support/renderApp';
 
@@ -11,8 +13,12 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 const source = { kind: 'explore', accountId: null } as const;
 const loadImage = jest.spyOn(Image, 'loadAsync');
 
-// Jest has no image decoder, so each source stands in for its own decoded image.
-beforeEach(() => loadImage.mockImplementation(async (imageSource) => imageSource as ImageRef));
+/** Jest has no image decoder, so each source stands in for its own decoded image. */
+async function resolveToSource(imageSource: unknown): Promise<ImageRef> {
+  return imageSource as ImageRef;
+}
+
+beforeEach(() => loadImage.mockImplementation(resolveToSource));
 
 function renderSlideshow(photos = buildPhotos(3), photoId?: string) {
   return renderApp({ route: { name: 'Slideshow', params: { source, photoId } }, data: { photos } });
@@ -83,6 +89,30 @@ test('says so when no photo loads', async () => {
   loadImage.mockRejectedValue(new Error('Unreachable.'));
   await renderSlideshow();
   expect(await screen.findByText(/The photos aren’t loading/)).toBeOnTheScreen();
+});
+
+test('continues by itself when the connection returns', async () => {
+  loadImage.mockRejectedValue(new Error('Unreachable.'));
+  const app = await renderSlideshow();
+  await screen.findByText(/The photos aren’t loading/);
+  await setConnection(app, OFFLINE);
+  loadImage.mockImplementation(resolveToSource);
+
+  await setConnection(app, WIFI);
+
+  expect(await screen.findByText(/^\d of 3$/)).toBeOnTheScreen();
+});
+
+test('offline, plays the thumbnail of a stack photo that has no saved copy', async () => {
+  const app = await renderApp();
+  const { stack, stackThumbnails } = app.services;
+  await act(() => stack.addItem(buildPhoto(1)));
+  await act(() => stackThumbnails.saveThumbnail(buildPhoto(1).id));
+
+  await relaunchOffline(app, { name: 'Slideshow', params: { source: { kind: 'stack' } } });
+
+  await screen.findByText('1 of 1');
+  expect(loadImage).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/^file:/) });
 });
 
 test('says so when the list is empty', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform, type ViewStyle } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -6,7 +6,13 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { buildPhoto, buildPhotos } from '../../../dev/fake-server/records';
 import { pressButton } from '../../../dev/test-support/pressButton';
 import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from '../../../dev/test-support/renderApp';
-import { adjustPager, dragPager, getPager, renderViewer } from '../../../dev/test-support/viewer';
+import {
+  adjustPager,
+  dragPager,
+  finishImageLoad,
+  getPager,
+  renderViewer,
+} from '../../../dev/test-support/viewer';
 
 const EXPLORE = { kind: 'explore', accountId: null } as const;
 
@@ -118,7 +124,7 @@ test('continues onto the next page of the list', async () => {
 
 test('offers a retry when the large image fails', async () => {
   await renderViewer();
-  await fireEvent(screen.getByTestId('viewer-image-0'), 'error', { nativeEvent: { error: '404' } });
+  await finishImageLoad(0, 'error');
   expect(screen.getByText('The full-size photo didn’t load.')).toBeOnTheScreen();
 
   await pressButton('Try again');

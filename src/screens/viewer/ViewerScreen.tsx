@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 import { ListFallback } from '../../components/viewer/ListFallback';
 import { PhotoViewer } from '../../components/viewer/PhotoViewer';
-import { useRecordViewedPhoto } from '../../hooks/offline/useRecordViewedPhoto';
 import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useReportViewedPhoto } from '../../hooks/photos/useViewedPhoto';
 import { useCurrentPhoto } from '../../hooks/viewer/useCurrentPhoto';
@@ -12,7 +11,6 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
   const { source, photoId } = route.params;
   const list = usePhotoList(source);
   const { photo, index, selectIndex } = useCurrentPhoto(list, photoId);
-  useRecordViewedPhoto(photo);
   const reportViewedPhoto = useReportViewedPhoto();
   const currentPhotoId = photo?.id;
   const close = (): void => navigation.goBack();

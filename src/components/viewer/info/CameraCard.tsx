@@ -9,7 +9,7 @@ export function CameraCard({ details }: { details: PhotoDetails }) {
   const { model, lens, aperture, shutter, iso, focalLength } = details.camera;
   const equipment = joinSummary([model, lens]);
   const settings = [
-    { label: 'Aperture', value: aperture },
+    { label: 'Aperture', value: aperture?.replace(/^f\//, 'ƒ/') },
     { label: 'Shutter', value: shutter },
     { label: 'ISO', value: iso },
     { label: 'Focal length', value: focalLength },

@@ -45,7 +45,7 @@ test('requests no details until it is opened by a drag up', async () => {
 
 test('shows the photo’s description, settings, collections and licence', async () => {
   await openInfo();
-  await screen.findByText('f/8');
+  await screen.findByText('ƒ/8');
   for (const text of [
     PHOTO.caption,
     'São Paulo',
@@ -109,5 +109,5 @@ test('failed details can be requested again', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('f/8')).toBeOnTheScreen();
+  expect(await screen.findByText('ƒ/8')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useSavedDetails } from '../../../hooks/offline/useSavedDetails';
 import { usePhotoLinks } from '../../../hooks/viewer/usePhotoLinks';
 import { useSettledPhotoDetails } from '../../../hooks/viewer/useSettledPhotoDetails';
 import { useSignInPrompt } from '../../../hooks/viewer/useSignInPrompt';
@@ -16,10 +16,10 @@ import { InfoHeader } from './InfoHeader';
 
 /** Shows what the list knows about a photo at once, and adds its details when they arrive. */
 export function PhotoInfo({ photo: listedPhoto }: { photo: Photo }) {
-  const isOffline = useIsOffline();
   const signInPrompt = useSignInPrompt(listedPhoto);
   const query = useSettledPhotoDetails(listedPhoto, !signInPrompt);
-  const details = query.data;
+  const savedDetails = useSavedDetails(listedPhoto);
+  const details = query.data ?? savedDetails;
   const photo = details ?? listedPhoto;
   const { serviceName, openOwner, openWebPage, searchTag } = usePhotoLinks(photo);
   const { caption, tags, lat, lon } = photo;
@@ -39,16 +39,13 @@ export function PhotoInfo({ photo: listedPhoto }: { photo: Photo }) {
           ))}
         </View>
       )}
-      {details ? (
-        <CameraCard details={details} />
-      ) : (
-        <DetailsStatus
-          error={query.isFetching ? null : query.error}
-          signInPrompt={signInPrompt}
-          isOffline={isOffline}
-          onRetry={() => void query.refetch()}
-        />
-      )}
+      <DetailsStatus
+        hasDetails={details !== null}
+        error={query.isFetching ? null : query.error}
+        signInPrompt={signInPrompt}
+        onRetry={() => void query.refetch()}
+      />
+      {details && <CameraCard details={details} />}
       {lat !== null && lon !== null && (
         <View className="gap-2">
           <LocationMap pin={{ lat, lon }} />
