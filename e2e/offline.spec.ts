@@ -99,7 +99,7 @@ test('an album is saved from settings, and survives clearing the cache', async (
   await page.goto('/');
   await linkAccount(page, 'Flickr', 'Field Notes');
   await openOfflineStorage(page);
-  await getButton(page, 'Add a saved album').tap();
+  await getButton(page, 'Save album for offline').tap();
   await getButton(page, `${ALBUM_TITLE}, ${PHOTO_COUNT} photos`).tap();
   await getButton(page, 'Save').tap();
   const savedRow = getButton(

@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/library';
 import { linkAccount } from '../support/linkAccount';
 import {
+  countDecodedImages,
   getOfflineBanner,
   openAlbum,
   openOfflineStorage,
@@ -21,6 +22,9 @@ async function viewPhotos(page: Page): Promise<void> {
     await getPhotoTiles(page)
       .nth(index + 3)
       .tap();
+    await expect
+      .poll(() => countDecodedImages(page, `viewer-page-${index + 3}`))
+      .toBeGreaterThan(1);
     await page.waitForTimeout(VIEW_DURATION_MS);
     await getButton(page, 'Close').tap();
   }
@@ -42,17 +46,17 @@ test('offline with nothing saved', async ({ page, network }) => {
   await captureScreen(page, 'offline-size-limit');
 });
 
-test('saved albums', async ({ page, network }) => {
-  await openExplore(page);
-  await stackPhotos(page, 3);
-  await viewPhotos(page);
-  await page.reload();
+async function saveOwnAlbum(page: Page): Promise<void> {
+  await page.goto('/');
   await linkAccount(page, 'Flickr', 'Field Notes');
   await openAlbum(page, 'Weekend Walk');
   await saveCurrentAlbum(page);
+}
 
+test('saving albums', async ({ page, network }) => {
+  await saveOwnAlbum(page);
   await openOfflineStorage(page);
-  await getButton(page, 'Add a saved album').tap();
+  await getButton(page, 'Save album for offline').tap();
   await getButton(page, /^Grand Tour/).waitFor();
   await captureScreen(page, 'offline-album-picker');
   await getButton(page, /^Grand Tour/).tap();
@@ -64,7 +68,15 @@ test('saved albums', async ({ page, network }) => {
   await captureScreen(page, 'offline-storage');
   await getButton(page, /^Weekend Walk, 8 photos ·/).tap();
   await captureScreen(page, 'offline-saved-album');
+});
 
+test('browsing offline', async ({ page, network }) => {
+  await openExplore(page);
+  await stackPhotos(page, 3);
+  await viewPhotos(page);
+  await saveOwnAlbum(page);
+
+  await network.disconnect();
   await page.reload();
   await getButton(page, /^Recently viewed/).waitFor();
   await captureScreen(page, 'offline-home');
@@ -73,6 +85,10 @@ test('saved albums', async ({ page, network }) => {
   await getButton(page, 'Back').tap();
   await getButton(page, /^Recently viewed/).tap();
   await captureScreen(page, 'offline-recently-viewed');
+  await getPhotoTiles(page).first().tap();
+  await getButton(page, 'Info').tap();
+  await captureScreen(page, 'offline-viewer-info');
+  await page.reload();
   await openTab(page, 'Stack');
   await captureScreen(page, 'offline-stack');
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAlbumEstimate, type AlbumEstimate } from '../../hooks/offline/useAlbumEstimate';
 import { useSavedAlbumActions } from '../../hooks/offline/useSavedAlbumActions';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { getSavedAlbumTitle } from '../../services/offline/savedAlbumText';
+import { getSaveActionLabel, getSavedAlbumTitle } from '../../services/offline/savedAlbumText';
 import type { Album } from '../../types/api';
 import { formatBytes, formatCount } from '../../utils/formatNumber';
 import { Thumbnail } from '../photos/Thumbnail';
@@ -23,7 +23,7 @@ type SaveAlbumSheetProps = {
 /** Shows the size estimate, and starts the download when the user agrees. */
 export function SaveAlbumSheet({ album, isOpen, onClose }: SaveAlbumSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Save for offline">
+    <Sheet isOpen={isOpen} onClose={onClose} title={getSaveActionLabel(album)}>
       <SaveAlbumForm album={album} onClose={onClose} />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useSavedAlbum } from '../../hooks/offline/useSavedAlbums';
 import type { SavedAlbumSummary } from '../../services/offline/savedAlbumSummary';
-import { formatSavedCount } from '../../services/offline/savedAlbumText';
+import { formatSavedCount, getSaveActionLabel } from '../../services/offline/savedAlbumText';
 import type { Album } from '../../types/api';
 import { Chip } from '../ui/Chip';
 import { SaveAlbumSheet } from './SaveAlbumSheet';
@@ -14,13 +14,12 @@ export function SaveOfflineChip({ album }: { album: Album | null }) {
   const summary = useSavedAlbum(album);
   const [openSheet, setOpenSheet] = useState<'save' | 'saved' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const saveLabel = album ? 'Save album for offline' : 'Save for offline';
 
   return (
     <>
       <Chip
         icon={summary ? STATUS_ICONS[summary.status].name : 'download-outline'}
-        label={summary ? getStatusLabel(summary) : saveLabel}
+        label={summary ? getStatusLabel(summary) : getSaveActionLabel(album)}
         isSelected={summary?.status === 'saved'}
         onPress={() => setOpenSheet(summary ? 'saved' : 'save')}
       />

@@ -29,7 +29,7 @@ export function SavedAlbumSheet({ album, isOpen, onClose, onOpenAlbum }: SavedAl
   const isDownloading = status === 'saving' || status === 'paused';
   const updateError = status === 'saved' ? summary?.error : null;
 
-  const closeThen = (action: () => void) => () => {
+  const createClosingHandler = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -51,7 +51,7 @@ export function SavedAlbumSheet({ album, isOpen, onClose, onOpenAlbum }: SavedAl
           <Button
             label={album ? 'Open album' : 'Open stack'}
             variant="secondary"
-            onPress={closeThen(onOpenAlbum)}
+            onPress={createClosingHandler(onOpenAlbum)}
           />
         )}
         {status === 'saved' && album && (
@@ -65,7 +65,7 @@ export function SavedAlbumSheet({ album, isOpen, onClose, onOpenAlbum }: SavedAl
         <Button
           label={isDownloading ? 'Cancel and remove' : 'Remove from this device'}
           variant="danger"
-          onPress={closeThen(removeAlbum)}
+          onPress={createClosingHandler(removeAlbum)}
         />
         <Text variant="caption" className="pt-1 text-center">
           This only affects the copy on this device.

@@ -4,6 +4,8 @@ import { useOpenSavedAlbum } from '../../hooks/offline/useOpenSavedAlbum';
 import { useSavedAlbums } from '../../hooks/offline/useSavedAlbums';
 import { getManifestId } from '../../services/offline/manifests';
 import type { Album } from '../../types/api';
+import { Thumbnail } from '../photos/Thumbnail';
+import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { AlbumPickerSheet } from './AlbumPickerSheet';
@@ -29,16 +31,9 @@ export function SavedAlbumsSection() {
 
   return (
     <>
-      <SectionHeader
-        title="Saved albums"
-        action={{
-          label: 'Add',
-          accessibilityLabel: 'Add a saved album',
-          onPress: () => setOpenSheet('picker'),
-        }}
-      />
+      <SectionHeader title="Saved albums" />
       {summaries.length === 0 && (
-        <Text color="secondary">
+        <Text color="secondary" className="pb-1">
           None yet. Save an album to look through all of its photos without a connection.
         </Text>
       )}
@@ -49,6 +44,12 @@ export function SavedAlbumsSection() {
           onPress={() => selectAlbum(summary.album)}
         />
       ))}
+      <ListRow
+        leading={<Thumbnail url={null} accountId={null} icon="add" />}
+        title="Save album for offline"
+        trailing={null}
+        onPress={() => setOpenSheet('picker')}
+      />
       <AlbumPickerSheet
         isOpen={openSheet === 'picker'}
         onSelect={selectAlbum}

@@ -52,7 +52,7 @@ test('changes the size limit', async () => {
 test('shows an estimate before it downloads the chosen album', async () => {
   const { device } = await renderStorage();
 
-  await pressButton('Add a saved album');
+  await pressButton('Save album for offline');
   await pressButton('Album 1, 3 photos');
 
   expect(await screen.findByText('3 photos · about 2.7 MB')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ test('shows an estimate before it downloads the chosen album', async () => {
 
 test('lists the chosen album once it is saved', async () => {
   await renderStorage();
-  await pressButton('Add a saved album');
+  await pressButton('Save album for offline');
   await pressButton('Album 1, 3 photos');
 
   await pressButton('Save');
@@ -73,7 +73,7 @@ test('lists the chosen album once it is saved', async () => {
 
 test('filters the albums to choose from by name', async () => {
   await renderStorage();
-  await pressButton('Add a saved album');
+  await pressButton('Save album for offline');
   await screen.findByRole('button', { name: 'Album 1, 3 photos' });
 
   await userEvent.type(screen.getByLabelText('Filter albums by name'), '2');
@@ -85,7 +85,7 @@ test('filters the albums to choose from by name', async () => {
 test('tells a guest where albums come from', async () => {
   await renderApp({ route: { name: 'OfflineStorage' } });
 
-  await pressButton('Add a saved album');
+  await pressButton('Save album for offline');
 
   expect(await screen.findByText('No albums of your own')).toBeOnTheScreen();
 });
