@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { IssuesByPhoto } from '../../services/composer/draftIssues';
 import type { DraftPhoto } from '../../services/composer/draftPhoto';
+import { ListCell } from '../lists/ListCell';
 import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { PhotoTile, TILE_PADDING } from './PhotoTile';
@@ -39,6 +40,7 @@ export function PhotoStrip({ photos, issues, isAdding, onOpen, onRemove, onAdd }
         <FlashList
           horizontal
           data={photos}
+          CellRendererComponent={ListCell}
           keyExtractor={(photo) => photo.file.uri}
           showsHorizontalScrollIndicator={false}
           maintainVisibleContentPosition={{ disabled: true }}

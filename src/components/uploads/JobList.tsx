@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { PAGE_PADDING } from '../../config/theme';
 import { useQueueActions } from '../../hooks/uploads/useQueueActions';
 import { isJobPending, type UploadJob } from '../../services/uploads/uploadJob';
+import { ListCell } from '../lists/ListCell';
 import { SectionHeader } from '../ui/SectionHeader';
 import { FinishedJobRow } from './FinishedJobRow';
 import { PendingJobRow } from './PendingJobRow';
@@ -51,6 +52,7 @@ export function JobList({ jobs, header }: { jobs: UploadJob[]; header: ReactElem
     <FlashList
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => ('job' in row ? row.job.id : row.type)}
       getItemType={(row) => row.type}
       // A job that finishes moves to the other section, and the list must not follow it.
