@@ -39,7 +39,7 @@ def create_app(
     jwt.init_app(app)
     create_celery_app(app, backends)
     install_request_logging(app)
-    install_rate_limits(app, backends)
+    install_rate_limits(app, settings, backends)
     install_api(app)
     install_alerts(app, settings, backends)
     install_uploads(app, settings, backends)

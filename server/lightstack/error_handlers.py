@@ -8,7 +8,6 @@ import redis
 import sqlalchemy.exc
 import structlog
 from flask import Flask, Response, jsonify
-from flask_limiter import RateLimitExceeded
 from werkzeug.exceptions import HTTPException
 
 from lightstack.connectors import errors as connector_errors
@@ -16,8 +15,8 @@ from lightstack.errors import ApiError, ValidationFailedError
 from lightstack.schemas import ErrorSchema
 
 logger = structlog.get_logger()
+error_schema = ErrorSchema()
 
-RATE_LIMIT_WINDOW_SECONDS = 60
 INFRASTRUCTURE_ERRORS = (
     celery.exceptions.OperationalError,
     redis.RedisError,
@@ -51,7 +50,7 @@ def _render_error(exception: Exception) -> Response:
         logger.error("service_misconfigured", detail=error.detail)
     elif error.status == HTTPStatus.SERVICE_UNAVAILABLE:
         logger.warning("dependency_unavailable", detail=error.detail)
-    response = jsonify(ErrorSchema().dump(error))
+    response = jsonify(error_schema.dump(error))
     response.status_code = error.status
     response.headers.update(error.headers)
     return response
@@ -62,14 +61,6 @@ def _convert_exception(exception: Exception) -> ApiError:
         return exception
     if isinstance(exception, connector_errors.ConnectorError):
         return _convert_connector_error(exception)
-    if isinstance(exception, RateLimitExceeded):
-        return _convert_connector_error(
-            connector_errors.RateLimitedError(
-                "Too many requests. Try again in a minute.",
-                detail=f"The limit is {exception.description}",
-                retry_after_seconds=RATE_LIMIT_WINDOW_SECONDS,
-            )
-        )
     if isinstance(exception, HTTPException):
         return _convert_http_exception(exception)
     if isinstance(exception, INFRASTRUCTURE_ERRORS):

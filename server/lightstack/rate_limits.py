@@ -6,15 +6,13 @@ from limits.strategies import FixedWindowRateLimiter
 
 from lightstack.accounts.auth import get_token_account_id
 from lightstack.backends import Backends
+from lightstack.config import Settings
 from lightstack.connectors.errors import RateLimitedError
-from lightstack.runtime import get_settings
 
 UNCOUNTED_PATH_PREFIXES = ("/health", "/media/")
 
 
-def install_rate_limits(app: Flask, backends: Backends) -> None:
-    with app.app_context():
-        settings = get_settings()
+def install_rate_limits(app: Flask, settings: Settings, backends: Backends) -> None:
     limiter = FixedWindowRateLimiter(backends.create_rate_limit_storage())
     namespace = f"{backends.key_prefix}:requests"
     guest_limit = RateLimitItemPerMinute(settings.guest_requests_per_minute, namespace=namespace)

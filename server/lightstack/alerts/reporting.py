@@ -6,7 +6,6 @@ from flask import Flask, current_app
 from flask_mail import Mail
 from kombu.exceptions import OperationalError
 from limits import RateLimitItemPerHour
-from limits.storage import storage_from_string
 from limits.strategies import MovingWindowRateLimiter
 
 from lightstack.alerts.tasks import send_operator_mail
@@ -30,10 +29,7 @@ def install_alerts(app: Flask, settings: Settings, backends: Backends) -> None:
         MAIL_DEFAULT_SENDER=settings.mail_sender or settings.operator_email,
     )
     Mail(app)
-    storage = storage_from_string(
-        backends.rate_limit_storage_url, **backends.rate_limit_storage_options
-    )
-    app.extensions[_LIMITER_KEY] = MovingWindowRateLimiter(storage)
+    app.extensions[_LIMITER_KEY] = MovingWindowRateLimiter(backends.create_rate_limit_storage())
 
 
 @contextmanager
