@@ -74,7 +74,7 @@ test.describe('a stack of 2,000 items', () => {
     await page.getByTestId('drag-handle-flickr:photo-1').hover();
     await page.mouse.down();
 
-    await page.mouse.move(360, 720, { steps: 10 });
+    await page.mouse.move(360, 720, { steps: 40 });
     await expect(getTitle(2)).toBeHidden();
     await page.mouse.move(360, 400, { steps: 5 });
     await page.mouse.up();

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { getAutoScrollStep } from '../utils/autoScroll';
 import { clampValue } from '../utils/zoomGeometry';
 
 const AUTO_SCROLL_INTERVAL_MS = 16;
-const MAX_AUTO_SCROLL_STEP = 40;
 
 export type DragStart<Item> = {
   item: Item;
@@ -39,6 +39,7 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): DragReo
   const [drag, setDrag] = useState<Drag<Item> | null>(null);
   // Gesture events can arrive faster than renders, so they read this instead of `drag`.
   const gesture = useRef<{ start: DragStart<Item>; startTop: number; top: number } | null>(null);
+  const edgeFrameCount = useRef(0);
   const dragTop = useSharedValue(0);
 
   const getTargetIndex = (start: DragStart<Item>, top: number): number => {
@@ -60,8 +61,9 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): DragReo
     const { top, startTop } = gesture.current;
     const overshoot = top - clampValue(top, rowHeight / 2, viewportHeight - rowHeight * 1.5);
     const isMovingOutwards = overshoot * (top - startTop) > 0;
+    edgeFrameCount.current = isMovingOutwards ? edgeFrameCount.current + 1 : 0;
     if (!isMovingOutwards) return;
-    const step = clampValue(overshoot / 3, -MAX_AUTO_SCROLL_STEP, MAX_AUTO_SCROLL_STEP);
+    const step = getAutoScrollStep(overshoot, edgeFrameCount.current);
     scrollToOffset(Math.max(0, getScrollOffset() + step));
     publishTargetIndex();
   });
@@ -79,6 +81,7 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): DragReo
     startDrag(start) {
       const top = start.contentTop - getScrollOffset();
       gesture.current = { start, startTop: top, top };
+      edgeFrameCount.current = 0;
       dragTop.set(top);
       publishTargetIndex();
     },

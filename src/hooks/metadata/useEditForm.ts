@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { getErrorMessage } from '../../services/api/apiError';
 import {
+  buildEditSchema,
   METADATA_FIELDS,
-  metadataSchema,
   type Metadata,
 } from '../../services/photos/metadataSchema';
 import {
@@ -33,11 +33,12 @@ type EditForm = {
 export function useEditForm(accountId: string, photo: PhotoDetails): EditForm {
   const [savedMetadata, setSavedMetadata] = useState(() => getPhotoMetadata(photo));
   const [saveError, setSaveError] = useState<string | null>(null);
-  const form = useMetadataForm(savedMetadata);
+  const schema = useMemo(() => buildEditSchema(savedMetadata.tags), [savedMetadata]);
+  const form = useMetadataForm(savedMetadata, schema);
   const mutation = useSavePhotoEdit(accountId, photo.id);
   const showToast = useToast();
 
-  const { data: metadata } = metadataSchema.safeParse(useWatch({ control: form.control }));
+  const { data: metadata } = schema.safeParse(useWatch({ control: form.control }));
   const hasChanges = !metadata || Object.keys(buildPhotoEdit(savedMetadata, metadata)).length > 0;
   const discardGuard = useDiscardGuard(hasChanges);
 

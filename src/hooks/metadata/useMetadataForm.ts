@@ -11,9 +11,9 @@ import {
 export type MetadataForm = UseFormReturn<MetadataInput, unknown, Metadata>;
 export type MetadataControl = Control<MetadataInput, unknown, Metadata>;
 
-export function useMetadataForm(initialMetadata: Metadata): MetadataForm {
+export function useMetadataForm(initialMetadata: Metadata, schema = metadataSchema): MetadataForm {
   return useForm({
-    resolver: zodResolver(metadataSchema),
+    resolver: zodResolver(schema),
     defaultValues: toMetadataInput(initialMetadata),
     mode: 'onChange',
   });

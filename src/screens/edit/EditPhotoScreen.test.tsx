@@ -35,6 +35,15 @@ test('editing the title sends nothing else', async () => {
   expect(listEdits()).toEqual([{ title: 'Heron' }]);
 });
 
+test('a long tag that was set elsewhere does not block a new title', async () => {
+  const { listEdits } = await renderEditScreen({ tags: ['a'.repeat(80)] });
+
+  await changeField('Title', 'Heron');
+  await saveChanges();
+
+  expect(listEdits()).toEqual([{ title: 'Heron' }]);
+});
+
 test('a title that is too long shows its error and is not sent', async () => {
   const { listEdits } = await renderEditScreen();
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_DEGREES } from '../../utils/coordinates';
 import { formatNumber } from '../../utils/formatNumber';
 import { privacySchema } from '../storage/apiEnums';
-import { mergeTags, parseTags } from './tags';
+import { areTagsEqual, mergeTags, parseTags } from './tags';
 
 export const MAX_TITLE_LENGTH = 255;
 export const MAX_CAPTION_LENGTH = 10_000;
@@ -39,28 +39,25 @@ const locationSchema = z.discriminatedUnion('mode', [
   }),
 ]);
 
-const tagListSchema = z
-  .array(z.string())
-  .max(MAX_TAG_COUNT, `A photo can have up to ${MAX_TAG_COUNT} tags.`)
-  .superRefine((tags, context) => {
-    const longTag = tags.find((tag) => countCharacters(tag) > MAX_TAG_LENGTH);
-    if (!longTag) return;
-    const preview = [...longTag].slice(0, TAG_PREVIEW_LENGTH).join('');
-    context.addIssue(
-      `“${preview}…” is too long. A tag can have up to ${MAX_TAG_LENGTH} characters.`,
-    );
-  });
-
 /** `text` is typed but not yet a chip. It counts too, so that saving never drops the last tag. */
-const tagsSchema = z
+const typedTagsSchema = z
   .object({ chips: z.array(z.string()), text: z.string() })
-  .transform(({ chips, text }) => mergeTags(chips, parseTags(text)))
-  .pipe(tagListSchema);
+  .transform(({ chips, text }) => mergeTags(chips, parseTags(text)));
+
+function checkTagLimits(tags: string[], context: z.RefinementCtx): void {
+  if (tags.length > MAX_TAG_COUNT) {
+    context.addIssue(`A photo can have up to ${MAX_TAG_COUNT} tags.`);
+  }
+  const longTag = tags.find((tag) => countCharacters(tag) > MAX_TAG_LENGTH);
+  if (!longTag) return;
+  const preview = [...longTag].slice(0, TAG_PREVIEW_LENGTH).join('');
+  context.addIssue(`“${preview}…” is too long. A tag can have up to ${MAX_TAG_LENGTH} characters.`);
+}
 
 export const metadataSchema = z.object({
   title: buildTextSchema('title', MAX_TITLE_LENGTH),
   caption: buildTextSchema('caption', MAX_CAPTION_LENGTH),
-  tags: tagsSchema,
+  tags: typedTagsSchema.superRefine(checkTagLimits),
   /** Null until the user chooses: an audience is never assumed. */
   privacy: privacySchema.nullable(),
   albums: z.array(z.object({ id: z.string(), title: z.string() })),
@@ -68,6 +65,15 @@ export const metadataSchema = z.object({
   groups: z.array(z.object({ id: z.string(), name: z.string() })),
   location: locationSchema,
 });
+
+/** Tags set elsewhere can exceed the limits. Unchanged, they are not sent and block no other edit. */
+export function buildEditSchema(savedTags: string[]): typeof metadataSchema {
+  return metadataSchema.extend({
+    tags: typedTagsSchema.superRefine((tags, context) => {
+      if (!areTagsEqual(tags, savedTags)) checkTagLimits(tags, context);
+    }),
+  });
+}
 
 export type MetadataInput = z.input<typeof metadataSchema>;
 export type Metadata = z.output<typeof metadataSchema>;

@@ -1,5 +1,6 @@
 import type { PhotoDetails, PhotoEdit, PhotoEditResult } from '../../types/api';
 import type { LocationChoice, Metadata } from './metadataSchema';
+import { areTagsEqual } from './tags';
 
 export function getPhotoMetadata(photo: PhotoDetails): Metadata {
   const { title, caption, tags, privacy, albums, groups, lat, lon } = photo;
@@ -17,7 +18,7 @@ export function buildPhotoEdit(saved: Metadata, edited: Metadata): PhotoEdit {
   if (edited.title !== saved.title) edit.title = edited.title;
   if (edited.caption !== saved.caption) edit.caption = edited.caption;
   if (edited.privacy && edited.privacy !== saved.privacy) edit.privacy = edited.privacy;
-  if (JSON.stringify(edited.tags) !== JSON.stringify(saved.tags)) edit.tags = edited.tags;
+  if (!areTagsEqual(edited.tags, saved.tags)) edit.tags = edited.tags;
 
   const savedPin = getPin(saved.location);
   const editedPin = getPin(edited.location);

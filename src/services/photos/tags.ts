@@ -49,6 +49,10 @@ export function mergeTags(tags: string[], addedTags: string[]): string[] {
   return mergedTags;
 }
 
+export function areTagsEqual(first: string[], second: string[]): boolean {
+  return first.length === second.length && first.every((tag, index) => tag === second[index]);
+}
+
 function getUnquotedText(text: string): string {
   return text.replace(QUOTED_TAG_PATTERN, '');
 }
