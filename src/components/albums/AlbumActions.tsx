@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStackActions } from '../../hooks/stack/useStackActions';
 import { useIsInStack } from '../../hooks/stack/useStackItems';
@@ -7,7 +6,6 @@ import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
 import { joinSummary } from '../../utils/summaries';
 import { SaveOfflineChip } from '../offline/SaveOfflineChip';
-import { ShareSheet } from '../sharing/ShareSheet';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
@@ -15,17 +13,12 @@ import { Text } from '../ui/Text';
 export function AlbumActions({ album }: { album: Album }) {
   const isInStack = useIsInStack(album.id);
   const { toggleInStack } = useStackActions();
-  const [isSharing, setIsSharing] = useState(false);
   return (
     <View className="pb-2">
       <Text variant="secondary" className="px-4">
         {joinSummary([album.count !== null && formatCount(album.count, 'photo'), album.ownerName])}
       </Text>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4 pt-1"
-      >
+      <View className="flex-row flex-wrap gap-x-2 px-4 pt-1">
         <SaveOfflineChip album={album} />
         <Chip
           icon={isInStack ? 'layers' : 'layers-outline'}
@@ -33,9 +26,7 @@ export function AlbumActions({ album }: { album: Album }) {
           isSelected={isInStack}
           onPress={() => toggleInStack(album)}
         />
-        <Chip icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
-      </ScrollView>
-      <ShareSheet item={album} isOpen={isSharing} onClose={() => setIsSharing(false)} />
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { AlbumActions } from '../../components/albums/AlbumActions';
+import { AlbumShareButton } from '../../components/albums/AlbumShareButton';
 import { CollectionHeader } from '../../components/browse/CollectionHeader';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
@@ -25,6 +26,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
   return (
     <Screen>
       <ScreenHeader title={title} onBack={navigation.goBack}>
+        {query.data && <AlbumShareButton album={query.data} />}
         <SlideshowButton source={source} />
       </ScreenHeader>
       <StatusBanners accountId={accountId} />
