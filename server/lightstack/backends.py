@@ -52,7 +52,12 @@ def create_redis_backends(redis_url: str, key_prefix: str = "lightstack") -> Bac
         rate_limit_storage_options=connection_options,
         celery_config={
             "broker_url": redis_url,
-            "broker_transport_options": {"global_keyprefix": f"{key_prefix}:"},
+            "broker_transport_options": {
+                "global_keyprefix": f"{key_prefix}:",
+                # Leases in PostgreSQL cover a lost message. With the emulation, kombu 5.7 can crash
+                # the worker when it restores prefetched messages to a Redis that has gone away.
+                "ack_emulation": False,
+            },
         },
         message_queue_url=redis_url,
         key_prefix=key_prefix,
