@@ -8,6 +8,7 @@ import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Contact } from '../../types/api';
 import { ContactPickerSheet } from '../accounts/ContactPickerSheet';
 import { PhotoGrid } from '../grid/PhotoGrid';
+import { ListCell } from '../lists/ListCell';
 import { Avatar } from '../ui/Avatar';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -49,6 +50,7 @@ export function ContactsTab({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: 8 }}
         data={contacts.items}
+        CellRendererComponent={ListCell}
         keyExtractor={(contact) => contact.id}
         renderItem={({ item }) => (
           <ContactButton contact={item} onPress={() => openContact(item)} />

@@ -7,6 +7,7 @@ import { useStackActions } from '../../hooks/stack/useStackActions';
 import { getRowShift, useDragReorder, type DragReorder } from '../../hooks/useDragReorder';
 import type { StackItem } from '../../services/stack/stackItem';
 import { getStackEntries, type StackEntry, type StackItemEntry } from '../../utils/stackEntries';
+import { ListCell } from '../lists/ListCell';
 import { Text } from '../ui/Text';
 import { DragHandle } from './DragHandle';
 import { StackItemSummary } from './StackItemSummary';
@@ -43,6 +44,7 @@ export function StackList({ items }: { items: StackItem[] }) {
       <FlashList
         ref={listRef}
         data={entries}
+        CellRendererComponent={ListCell}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}
         maintainVisibleContentPosition={{ disabled: true }}
