@@ -8,6 +8,7 @@ import { createImageRequestGetter } from './api/imageRequest';
 import { createQueryClient } from './api/queryClient';
 import { queryKeys } from './api/queryKeys';
 import { createOfflineServices } from './offline/createOfflineServices';
+import { monitorUploads } from './offline/monitorUploads';
 import { createReachability } from './offline/reachability';
 import { createViewedPhotoChannel } from './photos/viewedPhotoChannel';
 import { createStackStore } from './stack/stackStore';
@@ -43,6 +44,7 @@ export function createServices(device: DeviceAdapters, apiUrl: string) {
     api,
     apiUrl,
     accountStore,
+    fileTransfer: monitorUploads(device.fileTransfer, reachability),
   });
   const offline = createOfflineServices({
     accountStore,
