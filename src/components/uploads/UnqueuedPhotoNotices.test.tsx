@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createJpegBytes } from '../../../dev/fake-device/fileTransfer';
 import { pressButton } from '../../../dev/test-support/pressButton';
