@@ -26,8 +26,9 @@ export function useGridScroll(rows: GridRow[], rowWidth: number) {
 
   /** Call it before `rowWidth` changes, to choose the photo that stays on screen. */
   function recordAnchor(): void {
-    const isScrolled = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) > 0;
-    const photoIds = isScrolled ? listVisiblePhotoIds() : [];
+    const list = listRef.current;
+    const isPastHeader = list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset();
+    const photoIds = isPastHeader ? listVisiblePhotoIds() : [];
     // Keeping an anchor that is still visible stops repeated rotations from drifting upwards.
     anchorPhotoId.current = photoIds.find((id) => id === anchorPhotoId.current) ?? photoIds[0];
   }
