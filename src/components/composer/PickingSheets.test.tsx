@@ -16,7 +16,8 @@ async function openBrowsableLibrary(access: LibraryAccess) {
         requestAccess: async () => access,
         listAssets: async () =>
           ['a.jpg', 'b.jpg', 'c.jpg'].map((name) => ({ id: name, name, thumbnailUri: name })),
-        getOriginal: async ({ name }) => photoSources.addFile(name, createJpegBytes()),
+        getOriginal: async ({ name }) =>
+          photoSources.addFile(name, Uint8Array.of(...createJpegBytes(), ...Buffer.from(name))),
       };
     },
   });
