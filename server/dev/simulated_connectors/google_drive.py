@@ -10,6 +10,6 @@ def create_connector(context: ConnectorContext, url: str) -> Connector:
         revoke_url=f"{url}/revoke",
         api_url=f"{url}/drive/v3",
         upload_url=f"{url}/upload/drive/v3",
-        thumbnail_urls=(url,),
+        trusted_urls=(url,),
     )
     return GoogleDriveConnector(context, endpoints)

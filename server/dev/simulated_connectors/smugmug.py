@@ -7,7 +7,7 @@ def create_connector(context: ConnectorContext, url: str) -> Connector:
     endpoints = SmugMugEndpoints(
         api_url=url,
         upload_url=f"{url}/upload/",
-        trusted_url=url,
+        trusted_urls=(url,),
         oauth_url=f"{url}/services/oauth/1.0a",
     )
     return SmugMugConnector(context, endpoints)

@@ -9,6 +9,7 @@ from flask import make_response, redirect, render_template
 from werkzeug import Response
 
 from lightstack.accounts.linking import claim_pending_link, exchange_callback
+from lightstack.config import APP_RETURN_URL
 from lightstack.connectors.errors import ConnectorError, LinkDeniedError
 
 logger = structlog.get_logger()
@@ -17,6 +18,9 @@ CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'; frame-
 
 
 def build_callback_response(lookup_key: str, parameters: Mapping[str, str]) -> Response:
+    if not lookup_key and parameters.get("error") == "access_denied":
+        # Meta can omit `state` after a denial.
+        return redirect(f"{APP_RETURN_URL}?error=access_denied")
     pending_link = claim_pending_link(lookup_key)
     if pending_link is None:
         return _render_page("link_expired.html", HTTPStatus.BAD_REQUEST)

@@ -80,6 +80,7 @@ def _is_grant_shared(account: AccountSnapshot) -> bool:
         LinkedAccount.service == account.service,
         LinkedAccount.remote_user_id == account.remote_user_id,
         LinkedAccount.id != account.id,
+        LinkedAccount.status == "active",
     )
     with db.engine.connect() as connection:
         return bool(connection.scalar(select(has_other_account)))

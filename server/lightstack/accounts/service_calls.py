@@ -8,15 +8,19 @@ from sqlalchemy import update
 
 from lightstack.accounts.encryption import decrypt_credentials
 from lightstack.accounts.models import LinkedAccount
-from lightstack.accounts.snapshot import AccountSnapshot, load_account
+from lightstack.accounts.snapshot import AccountSnapshot
 from lightstack.accounts.token_refresh import is_expiring, refresh_account
-from lightstack.connectors.errors import TokenExpiredError, TokenInvalidError, TokenRevokedError
+from lightstack.connectors.errors import (
+    RateLimitedError,
+    ServiceUnavailableError,
+    TokenExpiredError,
+    TokenInvalidError,
+    TokenRevokedError,
+)
 from lightstack.connectors.identity import RemoteAccount
 from lightstack.connectors.oauth2 import TokenRefresher
 from lightstack.extensions import db
 from lightstack.runtime import get_connector
-
-__all__ = ["call_as_account", "load_account"]
 
 ResultT = TypeVar("ResultT")
 
@@ -33,9 +37,13 @@ def call_as_account(
         remote_account = _create_remote_account(account)
         if not isinstance(connector, TokenRefresher):
             return operation(remote_account)
-        if not is_expiring(remote_account.credentials):
-            with suppress(TokenExpiredError):
-                return operation(remote_account)
+        if is_expiring(remote_account.credentials):
+            # The token may have minutes left, and reading the file index needs none.
+            with suppress(RateLimitedError, ServiceUnavailableError):
+                account = refresh_account(account, connector)
+                remote_account = _create_remote_account(account)
+        with suppress(TokenExpiredError):
+            return operation(remote_account)
         account = refresh_account(account, connector)
         return operation(_create_remote_account(account))
     except TokenInvalidError as error:

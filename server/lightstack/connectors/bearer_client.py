@@ -1,6 +1,7 @@
 """Sends one account's requests to a service that takes an OAuth 2 bearer token."""
 
 from collections.abc import Callable, Iterable, Mapping
+from http import HTTPStatus
 from typing import TypedDict, Unpack
 
 import httpx2
@@ -53,6 +54,10 @@ class BearerClient:
             self._http_client, request, stream=stream, follow_redirects=method == "GET"
         )
         read_error_body(response)
+        has_token = "Authorization" in response.request.headers
+        if response.status_code == HTTPStatus.UNAUTHORIZED and not has_token:
+            # A preauthenticated URL has expired, which says nothing about the account's token.
+            raise ServiceUnavailableError(detail=f"{response.url.host} refused a signed URL")
         if response.is_error:
             self._raise_for_error(response)
         return response

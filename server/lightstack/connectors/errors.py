@@ -64,6 +64,20 @@ class RequestRejectedError(ConnectorError):
     default_message = "The service refused the request."
 
 
+class BadRequestError(RequestRejectedError):
+    """HTTP 400, which is also how some services refuse an outdated cursor."""
+
+
+class AccessDeniedError(RequestRejectedError):
+    """The token is valid, but the account lacks permission for this item."""
+
+    default_message = "This account isn't allowed to do that in this folder."
+
+
+class NameConflictError(RequestRejectedError):
+    default_message = "A different file with this name is already in the folder."
+
+
 class StorageFullError(RequestRejectedError):
     default_message = "This account has no space left."
 

@@ -57,7 +57,7 @@ class OAuth2Provider:
 
 
 class OAuth2Flow:
-    """A connector whose service issues refresh tokens can subclass this as a `TokenRefresher`."""
+    """The base class of an OAuth 2 connector, which adds `finish_link`."""
 
     def __init__(self, context: ConnectorContext, provider: OAuth2Provider) -> None:
         self._context = context
@@ -93,25 +93,12 @@ class OAuth2Flow:
     def exchange_grant(self, grant_type: str, **parameters: str) -> Credentials:
         """Request a token during sign-in. `grant_type` may be a service's own extension."""
         body = self._request_token(grant_type, parameters)
+        if body.get("error") == "invalid_client":
+            raise ServiceMisconfiguredError(detail="The token endpoint refused the client secret")
         if "access_token" not in body:
             detail = f"The token endpoint refused grant_type {grant_type}"
             raise RequestRejectedError(SIGN_IN_FAILED_MESSAGE, detail=detail)
         return parse_credentials(body, self._provider.stored_fields)
-
-    def refresh_credentials(self, credentials: Credentials) -> Credentials:
-        if credentials.refresh_token is None:
-            raise TokenRevokedError(detail="The account has no refresh token")
-        body = self._request_token("refresh_token", {"refresh_token": credentials.refresh_token})
-        if body.get("error") in self._provider.revoked_grant_errors:
-            raise TokenRevokedError(detail=f"The refresh was refused with {body['error']}")
-        if "access_token" not in body:
-            raise ServiceMisconfiguredError(detail=f"The refresh failed with {body.get('error')}")
-        refreshed = parse_credentials(body)
-        return replace(
-            refreshed,
-            refresh_token=refreshed.refresh_token or credentials.refresh_token,
-            extra=credentials.extra,
-        )
 
     def _request_token(self, grant_type: str, parameters: Mapping[str, str]) -> JsonObject:
         request = self._build_token_request(prepare_token_request(grant_type, "", **parameters))
@@ -130,6 +117,25 @@ class OAuth2Flow:
         if self._provider.token_method == "GET":
             return client.build_request("GET", f"{url}?{form}")
         return client.build_request("POST", url, headers=headers, content=form)
+
+
+class RefreshableOAuth2Flow(OAuth2Flow):
+    """A `TokenRefresher`, for a service that issues refresh tokens."""
+
+    def refresh_credentials(self, credentials: Credentials) -> Credentials:
+        if credentials.refresh_token is None:
+            raise TokenRevokedError(detail="The account has no refresh token")
+        body = self._request_token("refresh_token", {"refresh_token": credentials.refresh_token})
+        if body.get("error") in self._provider.revoked_grant_errors:
+            raise TokenRevokedError(detail=f"The refresh was refused with {body['error']}")
+        if "access_token" not in body:
+            raise ServiceMisconfiguredError(detail=f"The refresh failed with {body.get('error')}")
+        refreshed = parse_credentials(body)
+        return replace(
+            refreshed,
+            refresh_token=refreshed.refresh_token or credentials.refresh_token,
+            extra=credentials.extra,
+        )
 
 
 @translate_parse_errors()

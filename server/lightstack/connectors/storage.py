@@ -7,11 +7,11 @@ from pathlib import Path, PurePosixPath
 from typing import Protocol, runtime_checkable
 
 from lightstack.connectors.capabilities import Capabilities, UploadCapabilities
-from lightstack.connectors.errors import ConnectorError, RequestRejectedError
+from lightstack.connectors.errors import ConnectorError
 from lightstack.connectors.identity import RemoteAccount
 from lightstack.connectors.protocols import Connector
 from lightstack.connectors.records import Coordinates
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.uploading import UploadRequest
 from lightstack.images.formats import FORMATS_BY_MIME_TYPE
 
 STORAGE_CAPABILITIES = Capabilities(
@@ -33,10 +33,6 @@ _MIME_TYPES_BY_EXTENSION = {
 
 class CursorExpiredError(ConnectorError):
     """The service no longer accepts the cursor, so the listing has to start again."""
-
-
-class NameConflictError(RequestRejectedError):
-    default_message = "A different file with this name is already in the folder."
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -124,15 +120,13 @@ class StorageConnector(Connector, Protocol):
     def get_thumbnail(
         self, account: RemoteAccount, file: RemoteFile, max_edge: int
     ) -> bytes | None:
-        """Return an upright JPEG of about `max_edge` pixels, or None if the service has none."""
+        """Return an upright JPEG of about `max_edge` pixels and at most 2048, or None."""
 
     def download_file(self, account: RemoteAccount, file: RemoteFile, output_path: Path) -> None:
         """Stream the original into `output_path`."""
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        """Create `file.name`, in the root for `directory_id=None`. Never overwrites or renames.
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        """Create `request.file`, in the root without a destination. Never overwrites or renames.
 
         When the name is taken, return the existing file if its content is identical, and raise
         `NameConflictError` otherwise. A repeated call therefore creates no duplicate.

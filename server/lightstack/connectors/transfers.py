@@ -1,12 +1,16 @@
 """Streaming and verification of file content, shared by the storage connectors."""
 
 from collections.abc import Iterator
-from contextlib import closing
+from contextlib import closing, contextmanager
 from pathlib import Path
 
 import httpx2
 
-from lightstack.connectors.errors import RequestRejectedError, ServiceUnavailableError
+from lightstack.connectors.errors import (
+    NotFoundError,
+    RequestRejectedError,
+    ServiceUnavailableError,
+)
 from lightstack.connectors.http import translate_transport_errors
 
 MEBIBYTE = 1024 * 1024
@@ -34,6 +38,15 @@ def verify_hash(remote_hash: str | None, expected_hash: str) -> bool:
             detail=f"The service's hash is {remote_hash}, expected {expected_hash}",
         )
     return remote_hash is not None
+
+
+@contextmanager
+def translate_missing_session() -> Iterator[None]:
+    """An upload session that the service has dropped is a reason to retry, not a missing item."""
+    try:
+        yield
+    except NotFoundError as error:
+        raise ServiceUnavailableError(detail="The upload session has expired") from error
 
 
 def read_error_body(response: httpx2.Response) -> None:

@@ -11,7 +11,7 @@ from lightstack.connectors.storage import RemoteFile
 from lightstack.connectors.values import parse_coordinates
 from lightstack.file_index.models import NEWEST_FIRST, IndexedDirectory, IndexedFile
 from lightstack.file_index.page_tokens import SortKey
-from lightstack.file_index.session import open_transaction
+from lightstack.transactions import begin_transaction
 
 
 @dataclass(frozen=True)
@@ -21,7 +21,7 @@ class DirectorySummary:
 
 
 def get_file(account_id: str, remote_id: str) -> RemoteFile:
-    with open_transaction() as session:
+    with begin_transaction() as session:
         row = session.get(IndexedFile, (account_id, remote_id))
     if row is None:
         raise NotFoundError(detail="The file is not in the account's index")
@@ -36,14 +36,14 @@ def list_files(
         statement = statement.filter_by(directory_id=directory_id)
     if after is not None:
         statement = statement.where(tuple_(IndexedFile.modified_at, IndexedFile.remote_id) < after)
-    with open_transaction() as session:
+    with begin_transaction() as session:
         rows = session.scalars(statement.order_by(*NEWEST_FIRST).limit(limit)).all()
     return [_convert_row(row) for row in rows]
 
 
 def get_directory(account_id: str, remote_id: str) -> DirectorySummary:
     statement = select(IndexedDirectory).filter_by(account_id=account_id, remote_id=remote_id)
-    with open_transaction() as session:
+    with begin_transaction() as session:
         summaries = _summarise_directories(session, account_id, session.scalars(statement).all())
     if not summaries:
         raise NotFoundError(detail="The directory is not in the account's index")
@@ -57,7 +57,7 @@ def list_directories(
     is_listed = (IndexedDirectory.account_id == account_id) & (IndexedDirectory.file_count > 0)
     order = (func.lower(IndexedDirectory.name).nulls_first(), IndexedDirectory.remote_id)
     page = select(IndexedDirectory).where(is_listed).order_by(*order).offset(offset).limit(limit)
-    with open_transaction() as session:
+    with begin_transaction() as session:
         count = session.execute(select(func.count()).where(is_listed)).scalar_one()
         return _summarise_directories(session, account_id, session.scalars(page).all()), count
 
@@ -75,7 +75,7 @@ def save_content_values(account_id: str, file: RemoteFile) -> None:
             lon=file.location.lon if file.location else None,
         )
     )
-    with open_transaction() as session:
+    with begin_transaction() as session:
         session.execute(statement)
 
 

@@ -1,13 +1,14 @@
 """Presents files as photos and directories as albums."""
 
 from dataclasses import replace
+from functools import partial
 from pathlib import PurePosixPath
 
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.identity import RemoteAccount
-from lightstack.connectors.media_urls import format_media_url
-from lightstack.connectors.records import Album, Camera, Photo, Rendition
-from lightstack.connectors.storage import RENDITION_EDGES, RemoteFile
+from lightstack.connectors.media_urls import build_renditions, format_media_url
+from lightstack.connectors.records import Album, Camera, Photo
+from lightstack.connectors.storage import RemoteFile
 from lightstack.connectors.values import parse_coordinates
 from lightstack.file_index.queries import DirectorySummary
 from lightstack.images.metadata import ImageMetadata
@@ -20,12 +21,8 @@ def format_file_url(
 
 
 def create_photo(info: ServiceInfo, account: RemoteAccount, file: RemoteFile) -> Photo:
-    renditions = []
-    for edge in RENDITION_EDGES:
-        url = format_file_url(info, account, file, str(edge))
-        renditions.append(Rendition(url, *_fit_size(file, edge)))
-        if file.width and file.height and max(file.width, file.height) <= edge:
-            break
+    format_url = partial(format_file_url, info, account, file)
+    renditions = build_renditions(format_url, file.width, file.height)
     return Photo(
         remote_id=file.remote_id,
         owner_remote_id=account.remote_user_id,
@@ -91,14 +88,6 @@ def create_exif(file: RemoteFile, camera: Camera) -> dict[str, str]:
         "Focal length": camera.focal_length,
     }
     return {label: value for label, value in values.items() if value}
-
-
-def _fit_size(file: RemoteFile, edge: int) -> tuple[int, int]:
-    """A file of unknown size gets the square that bounds its rendition."""
-    if not file.width or not file.height:
-        return edge, edge
-    scale = min(1, edge / max(file.width, file.height))
-    return max(1, round(file.width * scale)), max(1, round(file.height * scale))
 
 
 def _format_model(make: str | None, model: str | None) -> str | None:

@@ -12,8 +12,8 @@ from lightstack.connectors.errors import ConnectorError, RateLimitedError
 from lightstack.connectors.storage import Change, ChangePage, CursorExpiredError
 from lightstack.database import get_current_time
 from lightstack.file_index.models import SyncState
-from lightstack.file_index.session import open_transaction
 from lightstack.file_index.writer import IndexWriter
+from lightstack.transactions import begin_transaction
 
 TASK_LEASE = timedelta(minutes=2)
 FEED_INTERVAL = timedelta(minutes=1)
@@ -23,7 +23,7 @@ MIN_ANALYSED_FILE_COUNT = 500
 
 
 def load_state(account_id: str) -> SyncState | None:
-    with open_transaction() as session:
+    with begin_transaction() as session:
         return session.get(SyncState, account_id)
 
 
@@ -35,7 +35,7 @@ def is_sync_due(state: SyncState, *, is_forced: bool) -> bool:
 
 def claim_sync(account_id: str, *, is_forced: bool) -> tuple[SyncState, str | None]:
     """Return the state, and the key of the task to enqueue if this call started a sync."""
-    with open_transaction() as session:
+    with begin_transaction() as session:
         state = _lock_state(session, account_id)
         is_due = is_sync_due(state, is_forced=is_forced)
         return state, _schedule_task(state) if is_due else None
@@ -43,7 +43,7 @@ def claim_sync(account_id: str, *, is_forced: bool) -> tuple[SyncState, str | No
 
 def begin_page(account_id: str, task_key: str) -> SyncState | None:
     """Return None when another task has taken over or the account has been removed."""
-    with open_transaction() as session:
+    with begin_transaction() as session:
         state = _lock_claimed_state(session, account_id, task_key)
         if state is not None and state.cursor is None:
             state.scan_started_at = _get_database_time(session)
@@ -52,7 +52,7 @@ def begin_page(account_id: str, task_key: str) -> SyncState | None:
 
 def store_page(account_id: str, task_key: str, page: ChangePage) -> str | None:
     """Commit the changes with their cursor. Return the next task's key, if one is needed."""
-    with open_transaction() as session:
+    with begin_transaction() as session:
         state = _lock_claimed_state(session, account_id, task_key)
         if state is None:
             return None
@@ -68,7 +68,7 @@ def store_page(account_id: str, task_key: str, page: ChangePage) -> str | None:
 
 def store_changes(account_id: str, changes: Sequence[Change]) -> None:
     """Index what this server did itself, without waiting for the service to report it."""
-    with open_transaction() as session:
+    with begin_transaction() as session:
         state = _lock_state(session, account_id)
         writer = IndexWriter(session, account_id)
         writer.apply_changes(changes)
@@ -77,18 +77,17 @@ def store_changes(account_id: str, changes: Sequence[Change]) -> None:
 
 def record_failure(account_id: str, task_key: str, error: ConnectorError) -> None:
     """Unless the cursor has expired, the next sync resumes at the page that failed."""
-    with open_transaction() as session:
+    with begin_transaction() as session:
         if state := _lock_claimed_state(session, account_id, task_key):
             state.task_key = None
             if isinstance(error, CursorExpiredError):
                 state.cursor = None
             state.failure_message = error.message
-            state.next_sync_at = get_current_time() + FAILURE_DELAY
+            delay = FAILURE_DELAY
             if isinstance(error, RateLimitedError):
                 state.is_rate_limited = True
-                state.next_sync_at = get_current_time() + timedelta(
-                    seconds=error.retry_after_seconds
-                )
+                delay = timedelta(seconds=error.retry_after_seconds)
+            state.next_sync_at = get_current_time() + delay
 
 
 def _complete_sync(state: SyncState, writer: IndexWriter) -> None:

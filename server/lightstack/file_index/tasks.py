@@ -6,6 +6,7 @@ from kombu.exceptions import OperationalError
 
 from lightstack.accounts.service_calls import call_as_account
 from lightstack.accounts.snapshot import load_account
+from lightstack.alerts.reporting import alert_operator_on_failure
 from lightstack.connectors.errors import ConnectorError, ServiceUnavailableError
 from lightstack.connectors.storage import ChangePage, CursorExpiredError
 from lightstack.file_index import sync_state
@@ -35,7 +36,10 @@ def sync_page(account_id: str, task_key: str) -> None:
         return
     connector = get_storage_connector(account.service)
     try:
-        page = call_as_account(account, lambda remote: connector.list_changes(remote, state.cursor))
+        with alert_operator_on_failure(account.service):
+            page = call_as_account(
+                account, lambda remote: connector.list_changes(remote, state.cursor)
+            )
     except ConnectorError as error:
         # A scan that restarted itself would loop forever if the service refused every cursor.
         is_scanning = state.scan_started_at is not None

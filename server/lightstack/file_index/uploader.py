@@ -4,9 +4,10 @@ from contextlib import suppress
 from dataclasses import replace
 from pathlib import PurePosixPath
 
+from lightstack.connectors.errors import NameConflictError
 from lightstack.connectors.file_names import sanitise_name
 from lightstack.connectors.identity import RemoteAccount
-from lightstack.connectors.storage import NameConflictError, StorageConnector, StoredFile
+from lightstack.connectors.storage import StorageConnector, StoredFile
 from lightstack.connectors.uploading import UploadFile, UploadReceipt, UploadRequest
 from lightstack.file_index.records import apply_metadata
 from lightstack.file_index.sync_state import store_changes
@@ -36,7 +37,7 @@ class StorageUploader:
     def _store_under_free_name(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
         def store_file(name: str) -> StoredFile:
             file = replace(request.file, name=name)
-            return self._connector.store_file(account, file, request.destination_id)
+            return self._connector.store_file(account, replace(request, file=file))
 
         *preferred_names, last_name = list_candidate_names(request.file)
         for name in preferred_names:

@@ -40,6 +40,8 @@ class IndexWriter:
                 match change:
                     case RemoteFile():
                         is_image = get_image_mime_type(change.name) is not None
+                        # Reinserted, so that `files` is in the order of each id's last change.
+                        files.pop(change.remote_id, None)
                         files[change.remote_id] = change if is_image else None
                     case RemovedFile():
                         files[change.remote_id] = None
@@ -91,6 +93,13 @@ class IndexWriter:
             self._ensure_directories(directory_ids)
             self._changed_directory_ids |= directory_ids | self._get_directory_ids(present_files)
             self._upsert_files(present_files)
+            self._delete_replaced_files(present_files)
+
+    def _delete_replaced_files(self, files: list[RemoteFile]) -> None:
+        """Dropbox may report a new file at a path without the deletion of the old one."""
+        if ids_by_path := {file.path: file.remote_id for file in files if file.path}:
+            has_other_id = IndexedFile.remote_id.not_in(ids_by_path.values())
+            self._delete_files(IndexedFile.path.in_(ids_by_path) & has_other_id)
 
     def _get_directory_ids(self, files: list[RemoteFile]) -> set[str]:
         """Return the directories in which the index has `files` before they move."""

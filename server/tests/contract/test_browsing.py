@@ -49,6 +49,13 @@ def test_details_describe_the_listed_photo(library: Library) -> None:
 
 
 @every_service
+def test_the_download_url_serves_an_image(library: Library) -> None:
+    details = library.get_details(read_json(library.refresh())["items"][0]["id"])
+
+    assert library.download_image(details["downloadUrl"]).format == "JPEG"
+
+
+@every_service
 def test_an_unknown_photo_is_not_found(library: Library, service: str) -> None:
     response = library.account.get(f"/photos/{service}:999999999")
 
@@ -108,6 +115,16 @@ def test_undeclared_favouriting_is_refused(library: Library, service: str) -> No
     assert read_json(response, 400)["code"] == "unsupported"
 
 
+@select_services(lambda connector: not connector.info.capabilities.public_browsing)
+@pytest.mark.parametrize("path", ["/photos?owner={person_id}", "/people/{person_id}"])
+def test_undeclared_browsing_of_other_people_is_refused(
+    library: Library, service: str, path: str
+) -> None:
+    response = library.account.get(path.format(person_id=f"{service}:1"))
+
+    assert read_json(response, 400)["code"] == "unsupported"
+
+
 @every_service
 def test_a_list_is_served_exactly_when_it_is_declared(library: Library, service: str) -> None:
     capabilities = CONNECTORS[service].info.capabilities
@@ -115,7 +132,10 @@ def test_a_list_is_served_exactly_when_it_is_declared(library: Library, service:
         "/albums": "albums" in capabilities.tabs,
         "/photos?tab=favourites": "favourites" in capabilities.tabs,
         "/contacts": "contacts" in capabilities.tabs,
+        "/photos?tab=contacts": "contacts" in capabilities.tabs,
         "/groups": "groups" in capabilities.tabs,
+        "/groups?q=bridge": "groups" in capabilities.tabs,
+        "/photos?added_before=2026-01-01T00:00:00Z": capabilities.month_jump,
         "/photos?tab=explore": capabilities.public_browsing,
         "/search?q=bridge": capabilities.search,
     }

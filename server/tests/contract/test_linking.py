@@ -100,3 +100,16 @@ def test_removing_an_account_keeps_a_grant_that_another_device_uses(
 
     assert library.control.get_call_count("revoke") == 0
     assert other_device.list_photos()
+
+
+@revoking_services
+def test_a_revoked_account_on_another_device_does_not_keep_the_grant(
+    library: Library, open_library: OpenLibrary, service: str
+) -> None:
+    library.control.revoke_tokens(library.login_id)
+    library.refresh()
+    other_device = open_library(service)
+
+    other_device.account.send("DELETE", f"/accounts/{other_device.account.id}")
+
+    assert library.control.get_call_count("revoke") == 1

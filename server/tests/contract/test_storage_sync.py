@@ -4,6 +4,7 @@ from dev.simulators.control import Settings
 from dev.simulators.logins import PRIMARY_LOGIN_ID
 from dev.simulators.storage.seed import PHOTO_COUNTS
 from tests.contract.services import storage_services
+from tests.support.api_client import read_json
 from tests.support.image_files import build_image
 from tests.support.libraries import Library
 
@@ -104,3 +105,17 @@ def test_an_expired_cursor_is_repaired_by_a_full_scan(synced_library: Library) -
     synced_library.files.expire_cursors()
 
     assert synced_library.list_titles() == ["dune", "lake", "peak"]
+
+
+def test_the_large_rendition_of_a_panorama_is_bounded(empty_library: Library) -> None:
+    empty_library.files.write_file("/panorama.jpg", build_image(size=(5000, 100)))
+
+    [photo] = empty_library.list_photos()
+
+    assert empty_library.download_image(photo["largeUrl"]).width == 2048
+
+
+def test_a_revoked_grant_stops_an_existing_index_from_being_served(synced_library: Library) -> None:
+    synced_library.control.revoke_tokens(synced_library.login_id)
+
+    assert read_json(synced_library.refresh(), 401)["code"] == "account_revoked"

@@ -1,8 +1,10 @@
 """Random change sequences, split into random pages, against a dictionary as the model."""
 
 from collections import Counter
+from dataclasses import replace
 from datetime import UTC, datetime
 
+import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from sqlalchemy import select
@@ -68,3 +70,13 @@ def test_files_and_counts_match_the_model(library: Library, pages: list[list[Cha
         }
         assert {row.remote_id: row.directory_id for row in files} == model
         assert Counter(counts) == Counter(model.values())
+
+
+@pytest.mark.parametrize("page_size", [1, 3])
+def test_the_last_file_at_a_path_replaces_the_others(library: Library, page_size: int) -> None:
+    files = [replace(create_file(remote_id, "/a"), path="/a/coast.jpg") for remote_id in "121"]
+    with library.app.app_context(), Session(db.engine) as session:
+        for start in range(0, len(files), page_size):
+            IndexWriter(session, library.account.id).apply_changes(files[start : start + page_size])
+
+        assert session.scalars(select(IndexedFile.remote_id)).all() == ["1"]

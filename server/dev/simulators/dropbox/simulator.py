@@ -101,7 +101,7 @@ class DropboxSimulator(StorageSimulator):
         return jsonify(None)
 
     def finish_upload(self) -> JsonObject:
-        session, commit = self._append_to_session(), _read_argument()["commit"]
+        session, commit = self._append_to_session("lookup_failed"), _read_argument()["commit"]
         if commit["mode"] != "add" or commit["autorename"]:
             abort(400, "Only mode add without autorename is simulated")
         if self.is_quota_full():
@@ -115,14 +115,15 @@ class DropboxSimulator(StorageSimulator):
                 abort_with_error("path", "conflict", "file")
             return format_entry(self.tree, existing or self.finish_session(session))
 
-    def _append_to_session(self) -> UploadSession:
+    def _append_to_session(self, *parent_tags: str) -> UploadSession:
+        """`append_v2` reports a lookup error at the top level, and `finish` nests it."""
         self.oauth.authenticate()
         cursor = _read_argument()["cursor"]
         session = self.upload_sessions.get(cursor["session_id"])
         if session is None:
-            abort_with_error("lookup_failed", "not_found")
+            abort_with_error(*parent_tags, "not_found")
         if cursor["offset"] != session.received_bytes:
-            abort_with_error("lookup_failed", "incorrect_offset")
+            abort_with_error(*parent_tags, "incorrect_offset")
         session.content.write(request.get_data())
         return session
 

@@ -38,6 +38,7 @@ class GoogleDriveSimulator(StorageSimulator):
         self.add_route("GET", "/drive/v3/about", "account", self.get_about)
         self.add_route("GET", "/drive/v3/files", "list_files", self.list_files)
         self.add_route("POST", "/drive/v3/files", "create_directory", self.create_folder)
+        self.add_route("GET", "/drive/v3/files/generateIds", "generate_id", self.generate_id)
         self.add_route("GET", "/drive/v3/files/<file_id>", "metadata", self.get_file)
         self.add_route("GET", "/drive/v3/changes", "list_changes", self.list_changes)
         self.add_route("GET", "/drive/v3/changes/startPageToken", "start", self.get_start_token)
@@ -69,6 +70,8 @@ class GoogleDriveSimulator(StorageSimulator):
 
     def list_files(self) -> JsonObject:
         if match := CHILD_QUERY.fullmatch(request.args["q"]):
+            if self.context.control.settings.has_short_pages and "pageToken" not in request.args:
+                return select_fields({"files": [], "nextPageToken": "after-empty-page"})
             name = re.sub(r"\\(.)", r"\1", match[2])
             children = self.tree.list_children(self._require_node(match[1]))
             return {"files": [self._format_file(node) for node in children if node.name == name]}
@@ -78,6 +81,9 @@ class GoogleDriveSimulator(StorageSimulator):
         nodes = [entry.node for entry in page.entries if _is_image_or_directory(entry.node)]
         next_page = {"nextPageToken": page.cursor} if page.has_more else {}
         return select_fields({"files": [self._format_file(node) for node in nodes], **next_page})
+
+    def generate_id(self) -> JsonObject:
+        return {"ids": [format_id(self.tree.reserve_id(self.oauth.authenticate().id))]}
 
     def get_start_token(self) -> JsonObject:
         self.oauth.authenticate()
@@ -111,8 +117,12 @@ class GoogleDriveSimulator(StorageSimulator):
         directory = self._require_parent()
         if self.is_quota_full():
             abort_with_error(403, "storageQuotaExceeded")
+        reserved_id = parse_id(request.json["id"]) if "id" in request.json else None
+        if reserved_id and self.tree.get_node(directory.login_id, reserved_id):
+            abort_with_error(409, "fileIdInUse")
         total_bytes = int(request.headers["X-Upload-Content-Length"])
         session = self.start_session(directory, request.json["name"], total_bytes)
+        session.reserved_id = reserved_id
         return "", 200, {"Location": f"{request.url}&upload_id={session.id}"}
 
     def append_chunk(self) -> ResponseReturnValue:

@@ -96,7 +96,10 @@ class StorageSimulator(Simulator):
     def finish_session(self, session: UploadSession) -> Node:
         del self.upload_sessions[session.id]
         session.content.seek(0)
-        return self.store_file(session.directory, session.name, session.content)
+        content_path = self.save_content(session.directory, session.name, session.content)
+        return self.tree.add_node(
+            session.directory, session.name, content_path, reserved_id=session.reserved_id
+        )
 
     def has_thumbnail(self, node: Node) -> bool:
         """HEIC, AVIF, TIFF and RAW files have none, so that the server's own renderer is used."""

@@ -103,17 +103,27 @@ class FileTree:
         parent = self._nodes.get(str(node.parent_id))
         return f"{self.get_path(parent) if parent else ''}/{node.name}"
 
+    def reserve_id(self, login_id: str) -> int:
+        """Allocate an id for `add_node`. Until then a deleted node holds it."""
+        with self.lock:
+            node_id = self.node_count + 1
+            node = Node(node_id, login_id, ROOT_ID, "", datetime.now(UTC), is_deleted=True)
+            self._nodes.put(str(node_id), node)
+            return node_id
+
     def add_node(
         self,
         directory: Node,
         name: str,
         content_path: Path | None = None,
         modified_at: datetime | None = None,
+        *,
+        reserved_id: int | None = None,
     ) -> Node:
         """Add a file, or a directory when `content_path` is None. The name is not checked."""
         modified_at = modified_at or datetime.now(UTC)
         with self.lock:
-            node_id = self.node_count + 1
+            node_id = reserved_id or self.node_count + 1
             node = Node(node_id, directory.login_id, directory.id, name, modified_at, content_path)
             return self._save_node(node)
 

@@ -16,6 +16,7 @@ class UploadSession:
     directory: Node
     name: str = ""
     total_bytes: int = 0
+    reserved_id: int | None = None
     id: str = field(default_factory=lambda: uuid.uuid4().hex)
     content: BytesIO = field(default_factory=BytesIO)
 

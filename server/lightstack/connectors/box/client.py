@@ -9,7 +9,10 @@ import httpx2
 from lightstack.connectors.bearer_client import parse_error_body
 from lightstack.connectors.box.parsers import parse_conflicting_item
 from lightstack.connectors.errors import (
+    AccessDeniedError,
+    BadRequestError,
     ConnectorError,
+    NameConflictError,
     NotFoundError,
     RequestRejectedError,
     ServiceUnavailableError,
@@ -17,13 +20,8 @@ from lightstack.connectors.errors import (
     TokenExpiredError,
 )
 from lightstack.connectors.http import JsonObject, raise_for_outage
-from lightstack.connectors.storage import NameConflictError
 
 ITEM_FIELDS = "name,sha1,etag,parent,modified_at,item_status"
-
-
-class BadRequestError(RequestRejectedError):
-    """HTTP 400, which is how Box refuses an outdated marker or stream position."""
 
 
 class ItemNameInUseError(NameConflictError):
@@ -43,6 +41,7 @@ _ERRORS_BY_CODE: dict[str, type[ConnectorError]] = {
 _ERRORS_BY_STATUS: dict[int, type[ConnectorError]] = {
     HTTPStatus.BAD_REQUEST: BadRequestError,
     HTTPStatus.UNAUTHORIZED: TokenExpiredError,
+    HTTPStatus.FORBIDDEN: AccessDeniedError,
     HTTPStatus.NOT_FOUND: NotFoundError,
 }
 

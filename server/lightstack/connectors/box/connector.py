@@ -2,15 +2,14 @@ from http import HTTPStatus
 from pathlib import Path
 
 from lightstack.connectors.bearer_client import BearerClient, require_trusted_url
-from lightstack.connectors.box import parsers
-from lightstack.connectors.box.changes import BoxChangeReader
+from lightstack.connectors.box import changes, parsers
 from lightstack.connectors.box.client import BoxEndpoints, raise_for_error
 from lightstack.connectors.box.upload import BoxUploader
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.errors import ServiceUnavailableError
 from lightstack.connectors.http import parse_json_object
 from lightstack.connectors.identity import Credentials, LinkCallback, RemoteAccount, RemoteIdentity
-from lightstack.connectors.oauth2 import OAuth2Flow, OAuth2Provider
+from lightstack.connectors.oauth2 import OAuth2Provider, RefreshableOAuth2Flow
 from lightstack.connectors.protocols import ConnectorContext
 from lightstack.connectors.storage import (
     STORAGE_CAPABILITIES,
@@ -20,13 +19,13 @@ from lightstack.connectors.storage import (
     StoredFile,
 )
 from lightstack.connectors.transfers import save_response
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.uploading import UploadRequest
 
 REPRESENTATION_EDGES = (1024, 2048)
 DEFAULT_ENDPOINTS = BoxEndpoints()
 
 
-class BoxConnector(OAuth2Flow):
+class BoxConnector(RefreshableOAuth2Flow):
     info = ServiceInfo(service="box", name="Box", kind="storage", capabilities=STORAGE_CAPABILITIES)
 
     def __init__(
@@ -56,7 +55,7 @@ class BoxConnector(OAuth2Flow):
 
     def list_changes(self, account: RemoteAccount, cursor: str | None) -> ChangePage:
         client = self._create_client(account.credentials)
-        return BoxChangeReader(client, self._endpoints).list_changes(cursor)
+        return changes.list_changes(client, self._endpoints, cursor)
 
     def get_thumbnail(
         self, account: RemoteAccount, file: RemoteFile, max_edge: int
@@ -84,10 +83,8 @@ class BoxConnector(OAuth2Flow):
             raise ServiceUnavailableError(detail="Box has not finished storing the file")
         save_response(response, output_path)
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        return self._create_uploader(account).store_file(file, directory_id or parsers.ROOT_ID)
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        return self._create_uploader(account).store_file(request)
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
         return self._create_uploader(account).create_directory(name)

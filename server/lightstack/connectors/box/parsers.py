@@ -1,9 +1,12 @@
 from datetime import datetime
 
+from lightstack.connectors.directory_scan import DirectoryPage, Entry, ScanCursor
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteIdentity
 from lightstack.connectors.storage import (
     Change,
+    ChangePage,
+    CursorExpiredError,
     RemoteDirectory,
     RemoteFile,
     RemovedDirectory,
@@ -13,6 +16,8 @@ from lightstack.connectors.storage import (
 ROOT_ID = "0"
 # Box reports these events for a directory alone, not for the content that arrives with it.
 _POPULATING_EVENT_TYPES = ("ITEM_COPY", "ITEM_MOVE", "ITEM_UNDELETE_VIA_TRASH")
+# These can add or withdraw a whole tree without an event for any item in it.
+_COLLABORATION_EVENT_TYPES = ("COLLAB_ADD_COLLABORATOR", "COLLAB_REMOVE_COLLABORATOR")
 
 
 @translate_parse_errors()
@@ -23,31 +28,35 @@ def parse_identity(body: JsonObject, credentials: Credentials) -> RemoteIdentity
 
 
 @translate_parse_errors()
-def parse_items(body: JsonObject, web_url: str) -> list[Change]:
-    return [_parse_item(item, web_url) for item in body["entries"] if _is_file_or_directory(item)]
+def parse_listing(body: JsonObject, web_url: str) -> DirectoryPage:
+    items = filter(_is_file_or_directory, body["entries"])
+    return DirectoryPage([_parse_item(item, web_url) for item in items], body.get("next_marker"))
 
 
 @translate_parse_errors()
-def parse_events(body: JsonObject, web_url: str) -> list[Change]:
-    changes: list[Change] = []
-    for event in _select_item_events(body):
-        item = event["source"]
-        if event["event_type"] == "ITEM_TRASH" or item.get("item_status", "active") != "active":
-            removal_type = RemovedFile if item["type"] == "file" else RemovedDirectory
-            changes.append(removal_type(item["id"]))
-        else:
-            changes.append(_parse_item(item, web_url))
-    return changes
+def parse_stream_position(body: JsonObject) -> str:
+    return str(body["next_stream_position"])
 
 
 @translate_parse_errors()
-def parse_populated_directory_ids(body: JsonObject) -> list[str]:
-    """Return the directories whose content has to be listed after these events."""
-    return [
+def parse_events(body: JsonObject, web_url: str) -> ChangePage:
+    if any(event["event_type"] in _COLLABORATION_EVENT_TYPES for event in body["entries"]):
+        raise CursorExpiredError(detail="The events hold a changed collaboration")
+    events = [item for item in body["entries"] if _is_file_or_directory(item.get("source") or {})]
+    populated_directory_ids = [
         event["source"]["id"]
-        for event in _select_item_events(body)
+        for event in events
         if event["source"]["type"] == "folder" and event["event_type"] in _POPULATING_EVENT_TYPES
     ]
+    cursor = ScanCursor(
+        revision=parse_stream_position(body), pending_directory_ids=populated_directory_ids
+    )
+    return ChangePage(
+        changes=[_parse_event(event, web_url) for event in events],
+        cursor=cursor.model_dump_json(),
+        # Only an empty page ends the stream: a short one can have a successor.
+        has_more=bool(body["entries"]),
+    )
 
 
 @translate_parse_errors()
@@ -94,15 +103,18 @@ def parse_representation_url(body: JsonObject) -> str | None:
     return None
 
 
-def _select_item_events(body: JsonObject) -> list[JsonObject]:
-    return [event for event in body["entries"] if _is_file_or_directory(event.get("source") or {})]
+def _parse_event(event: JsonObject, web_url: str) -> Change:
+    item = event["source"]
+    if event["event_type"] != "ITEM_TRASH" and item.get("item_status", "active") == "active":
+        return _parse_item(item, web_url)
+    return RemovedFile(item["id"]) if item["type"] == "file" else RemovedDirectory(item["id"])
 
 
 def _is_file_or_directory(item: JsonObject) -> bool:
     return item.get("type") in ("file", "folder")
 
 
-def _parse_item(item: JsonObject, web_url: str) -> Change:
+def _parse_item(item: JsonObject, web_url: str) -> Entry:
     return parse_file(item, web_url) if item["type"] == "file" else parse_directory(item, web_url)
 
 

@@ -21,9 +21,10 @@ from lightstack.connectors.transfers import (
     MEBIBYTE,
     format_content_range,
     read_chunks,
+    translate_missing_session,
     verify_hash,
 )
-from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
+from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile, UploadRequest
 
 # Box refuses an upload session for a smaller file.
 MIN_CHUNKED_SIZE_BYTES = 20 * MEBIBYTE
@@ -36,7 +37,8 @@ class BoxUploader:
         self._endpoints = endpoints
 
     @translate_parse_errors()
-    def store_file(self, file: UploadFile, directory_id: str) -> StoredFile:
+    def store_file(self, request: UploadRequest) -> StoredFile:
+        file, directory_id = request.file, request.destination_id or parsers.ROOT_ID
         sha1 = file.compute_digest("sha1")
         is_chunked = file.size_bytes >= MIN_CHUNKED_SIZE_BYTES
         send_file = self._send_in_parts if is_chunked else self._send_whole
@@ -90,6 +92,7 @@ class BoxUploader:
         ]
         return self._commit_session(commit_url, parts, sha1)
 
+    @translate_missing_session()
     def _send_part(self, url: str, offset: int, chunk: bytes, total_bytes: int) -> JsonObject:
         headers = {
             "Content-Type": "application/octet-stream",
@@ -101,6 +104,7 @@ class BoxUploader:
         )
         return dict(parse_json_object(response)["part"])
 
+    @translate_missing_session()
     def _commit_session(self, url: str, parts: list[JsonObject], sha1: bytes) -> JsonObject:
         headers = {"Digest": _format_digest(sha1)}
         for _ in range(MAX_COMMIT_ATTEMPT_COUNT):

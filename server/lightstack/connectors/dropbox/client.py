@@ -2,7 +2,6 @@
 
 import json
 from dataclasses import dataclass
-from http import HTTPStatus
 from typing import NoReturn
 
 import httpx2
@@ -11,6 +10,7 @@ from lightstack.connectors.bearer_client import BearerClient, parse_error_body
 from lightstack.connectors.dropbox.parsers import collect_error_tags
 from lightstack.connectors.errors import (
     ConnectorError,
+    NameConflictError,
     NotFoundError,
     RateLimitedError,
     RequestRejectedError,
@@ -21,12 +21,16 @@ from lightstack.connectors.errors import (
 )
 from lightstack.connectors.http import JsonObject, raise_for_outage
 from lightstack.connectors.identity import Credentials
-from lightstack.connectors.storage import CursorExpiredError, NameConflictError
+from lightstack.connectors.storage import CursorExpiredError
 from lightstack.connectors.uploading import UPLOAD_TIMEOUT
 
 _ERRORS_BY_TAG: dict[str, type[ConnectorError]] = {
+    # A revoked token is also refreshed once, which tells it from a replaced one.
+    "expired_access_token": TokenExpiredError,
+    "invalid_access_token": TokenExpiredError,
     "missing_scope": ServiceMisconfiguredError,
     "lookup_failed": ServiceUnavailableError,
+    "incorrect_offset": ServiceUnavailableError,
     "content_hash_mismatch": ServiceUnavailableError,
     "too_many_write_operations": RateLimitedError,
     "insufficient_space": StorageFullError,
@@ -80,8 +84,6 @@ def raise_for_error(response: httpx2.Response) -> NoReturn:
     for tag, error_type in _ERRORS_BY_TAG.items():
         if tag in tags:
             raise error_type(detail=detail)
-    if response.status_code == HTTPStatus.UNAUTHORIZED:
-        raise TokenExpiredError(detail=detail)
     raise RequestRejectedError(detail=detail)
 
 

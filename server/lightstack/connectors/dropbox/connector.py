@@ -1,34 +1,31 @@
-from contextlib import suppress
 from pathlib import Path
 
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.dropbox import parsers
 from lightstack.connectors.dropbox.client import DropboxClient, DropboxEndpoints
-from lightstack.connectors.dropbox.content_hash import compute_content_hash
+from lightstack.connectors.dropbox.upload import DropboxUploader
 from lightstack.connectors.errors import RequestRejectedError
 from lightstack.connectors.http import parse_json_object
 from lightstack.connectors.identity import Credentials, LinkCallback, RemoteAccount, RemoteIdentity
-from lightstack.connectors.oauth2 import OAuth2Flow, OAuth2Provider
+from lightstack.connectors.oauth2 import OAuth2Provider, RefreshableOAuth2Flow
 from lightstack.connectors.protocols import ConnectorContext
 from lightstack.connectors.storage import (
     STORAGE_CAPABILITIES,
     ChangePage,
-    NameConflictError,
     RemoteDirectory,
     RemoteFile,
     StoredFile,
 )
-from lightstack.connectors.transfers import MEBIBYTE, read_chunks, save_response, verify_hash
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.transfers import save_response
+from lightstack.connectors.uploading import UploadRequest
 
 SCOPE = "account_info.read files.metadata.read files.content.read files.content.write"
 PAGE_SIZE = 1000
-CHUNK_SIZE_BYTES = 8 * MEBIBYTE
 THUMBNAIL_SIZES = {640: "w640h480", 1024: "w1024h768", 2048: "w2048h1536"}
 DEFAULT_ENDPOINTS = DropboxEndpoints()
 
 
-class DropboxConnector(OAuth2Flow):
+class DropboxConnector(RefreshableOAuth2Flow):
     info = ServiceInfo(
         service="dropbox", name="Dropbox", kind="storage", capabilities=STORAGE_CAPABILITIES
     )
@@ -84,39 +81,11 @@ class DropboxConnector(OAuth2Flow):
         response = client.download("files/download", {"path": file.remote_id}, stream=True)
         save_response(response, output_path)
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        client = self._create_client(account.credentials)
-        cursor = {"session_id": _send_chunks(client, file), "offset": file.size_bytes}
-        # Mode `add` succeeds without a write when the path already holds the same bytes.
-        path = f"{(directory_id or '').rstrip('/')}/{file.name}"
-        commit = {"path": path, "mode": "add", "autorename": False}
-        argument = {"cursor": cursor, "commit": commit}
-        entry = parse_json_object(client.upload("files/upload_session/finish", argument, b""))
-        is_verified = verify_hash(entry.get("content_hash"), compute_content_hash(file.path))
-        return StoredFile(file=parsers.parse_file(entry), is_verified=is_verified)
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        return DropboxUploader(self._create_client(account.credentials)).store_file(request)
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
-        client = self._create_client(account.credentials)
-        with suppress(NameConflictError):
-            client.call("files/create_folder_v2", {"path": f"/{name}"})
-        entry = parse_json_object(client.call("files/get_metadata", {"path": f"/{name}"}))
-        if entry.get(".tag") != "folder":
-            raise NameConflictError(detail="A file has the directory's name")
-        return parsers.parse_directory(entry)
+        return DropboxUploader(self._create_client(account.credentials)).create_directory(name)
 
     def _create_client(self, credentials: Credentials) -> DropboxClient:
         return DropboxClient(self._context.http_client, self._endpoints, credentials)
-
-
-def _send_chunks(client: DropboxClient, file: UploadFile) -> str:
-    """Return the id of an upload session that holds the whole file."""
-    chunks = read_chunks(file.path, CHUNK_SIZE_BYTES)
-    _, first_chunk = next(chunks)
-    response = client.upload("files/upload_session/start", {}, first_chunk)
-    session_id = parsers.parse_session_id(parse_json_object(response))
-    for offset, chunk in chunks:
-        cursor = {"session_id": session_id, "offset": offset}
-        client.upload("files/upload_session/append_v2", {"cursor": cursor}, chunk)
-    return session_id

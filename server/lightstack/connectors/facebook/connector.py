@@ -1,10 +1,11 @@
+from pathlib import Path
+
 from lightstack.connectors.capabilities import Capabilities, ServiceInfo
 from lightstack.connectors.errors import NotFoundError, RequestRejectedError
 from lightstack.connectors.facebook import parsers
 from lightstack.connectors.identity import (
     Credentials,
     LinkCallback,
-    LinkRequest,
     RemoteAccount,
     RemoteIdentity,
 )
@@ -24,7 +25,7 @@ DEFAULT_ENDPOINTS = MetaEndpoints(
 )
 
 
-class FacebookConnector:
+class FacebookConnector(OAuth2Flow):
     info = ServiceInfo(
         service="facebook",
         name="Facebook",
@@ -36,8 +37,6 @@ class FacebookConnector:
     def __init__(
         self, context: ConnectorContext, endpoints: MetaEndpoints = DEFAULT_ENDPOINTS
     ) -> None:
-        self._context = context
-        self._endpoints = endpoints
         provider = OAuth2Provider(
             authorize_url=endpoints.dialog_url,
             token_url=endpoints.token_url,
@@ -46,14 +45,12 @@ class FacebookConnector:
             authorize_parameters={"auth_type": "rerequest"},
             token_method="GET",
         )
-        self._flow = OAuth2Flow(context, provider)
-
-    def start_link(self, callback_url: str) -> LinkRequest:
-        return self._flow.start_link(callback_url)
+        super().__init__(context, provider)
+        self._endpoints = endpoints
 
     def finish_link(self, callback: LinkCallback) -> list[RemoteIdentity]:
-        short_lived = self._flow.exchange_code(callback)
-        credentials = self._flow.exchange_grant(
+        short_lived = self.exchange_code(callback)
+        credentials = self.exchange_grant(
             "fb_exchange_token", fb_exchange_token=short_lived.access_token
         )
         client = self._create_client(credentials)
@@ -109,6 +106,13 @@ class FacebookConnector:
         client = self._create_client(account.credentials)
         body = client.get_page(f"{require_node_id(album_id)}/photos", page, fields=PHOTO_FIELDS)
         return parsers.parse_photo_page(body, account)
+
+    def download_rendition(
+        self, account: RemoteAccount, photo_id: str, max_edge: int | None, output_path: Path
+    ) -> None:
+        """Read the photo again for an unexpired URL of its largest size."""
+        url = self.get_photo(account, photo_id).photo.renditions[-1].url
+        self._create_client(account.credentials).download_image(url, output_path)
 
     def _create_client(self, credentials: Credentials) -> GraphClient:
         return GraphClient(self._context, self._endpoints, credentials)

@@ -1,6 +1,11 @@
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteAccount, RemoteIdentity
-from lightstack.connectors.meta.parsers import extract_title, parse_next_cursor, parse_timestamp
+from lightstack.connectors.meta.parsers import (
+    extract_title,
+    format_large_url,
+    parse_next_cursor,
+    parse_timestamp,
+)
 from lightstack.connectors.records import (
     MAX_RENDITION_EDGE_PIXELS,
     Album,
@@ -77,7 +82,7 @@ def _parse_photo(item: JsonObject, account: RemoteAccount) -> Photo:
         title=extract_title(caption),
         caption=caption,
         thumb_url=_select_thumbnail(renditions).url,
-        large_url=renditions[-1].url,
+        large_url=format_large_url("facebook", account, item["id"]),
         renditions=renditions,
         privacy=_parse_privacy(item.get("album", {})),
         width=item.get("width"),

@@ -3,16 +3,17 @@
 from pydantic import BaseModel
 
 from lightstack.connectors.bearer_client import BearerClient
-from lightstack.connectors.errors import NotFoundError
+from lightstack.connectors.errors import BadRequestError, NotFoundError
 from lightstack.connectors.google_drive import parsers
-from lightstack.connectors.google_drive.client import FILE_FIELDS, BadRequestError
+from lightstack.connectors.google_drive.client import FILE_FIELDS
 from lightstack.connectors.http import translate_parse_errors
 from lightstack.connectors.storage import ChangePage, CursorExpiredError
 
 PAGE_SIZE = 1000
+# Other people's directories are included, because the user's own images can be in them.
 LISTING_QUERY = (
-    f"(mimeType contains 'image/' or mimeType = '{parsers.DIRECTORY_MIME_TYPE}')"
-    " and trashed = false and 'me' in owners"
+    "trashed = false and ((mimeType contains 'image/' and 'me' in owners)"
+    f" or mimeType = '{parsers.DIRECTORY_MIME_TYPE}')"
 )
 
 

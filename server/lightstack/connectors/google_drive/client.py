@@ -8,11 +8,13 @@ import httpx2
 
 from lightstack.connectors.bearer_client import parse_error_body
 from lightstack.connectors.errors import (
+    BadRequestError,
     ConnectorError,
     NotFoundError,
     RateLimitedError,
     RequestRejectedError,
     ServiceMisconfiguredError,
+    ServiceUnavailableError,
     StorageFullError,
     TokenExpiredError,
 )
@@ -26,11 +28,6 @@ FILE_FIELDS = (
 
 _RATE_LIMIT_REASONS = ("userRateLimitExceeded", "rateLimitExceeded", "dailyLimitExceeded")
 
-
-class BadRequestError(RequestRejectedError):
-    """HTTP 400, which is how Drive refuses an outdated page token."""
-
-
 _ERRORS_BY_REASON: dict[str, type[ConnectorError]] = {
     "storageQuotaExceeded": StorageFullError,
     "accessNotConfigured": ServiceMisconfiguredError,
@@ -39,19 +36,21 @@ _ERRORS_BY_STATUS: dict[int, type[ConnectorError]] = {
     HTTPStatus.BAD_REQUEST: BadRequestError,
     HTTPStatus.UNAUTHORIZED: TokenExpiredError,
     HTTPStatus.NOT_FOUND: NotFoundError,
+    # An earlier attempt has just created the reserved id; the next one finds that file.
+    HTTPStatus.CONFLICT: ServiceUnavailableError,
 }
 
 
 @dataclass(frozen=True, kw_only=True)
 class GoogleDriveEndpoints:
-    """`thumbnail_urls` are the domains to which a thumbnail link may lead."""
+    """`trusted_urls` are the domains to which a thumbnail link may lead."""
 
     authorize_url: str = "https://accounts.google.com/o/oauth2/v2/auth"
     token_url: str = "https://oauth2.googleapis.com/token"
     revoke_url: str = "https://oauth2.googleapis.com/revoke"
     api_url: str = "https://www.googleapis.com/drive/v3"
     upload_url: str = "https://www.googleapis.com/upload/drive/v3"
-    thumbnail_urls: tuple[str, ...] = ("https://googleusercontent.com", "https://google.com")
+    trusted_urls: tuple[str, ...] = ("https://googleusercontent.com", "https://google.com")
 
 
 def raise_for_error(response: httpx2.Response) -> NoReturn:

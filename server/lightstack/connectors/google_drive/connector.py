@@ -8,7 +8,7 @@ from lightstack.connectors.google_drive import changes, parsers
 from lightstack.connectors.google_drive.client import GoogleDriveEndpoints, raise_for_error
 from lightstack.connectors.google_drive.upload import GoogleDriveUploader
 from lightstack.connectors.identity import Credentials, LinkCallback, RemoteAccount, RemoteIdentity
-from lightstack.connectors.oauth2 import OAuth2Flow, OAuth2Provider
+from lightstack.connectors.oauth2 import OAuth2Provider, RefreshableOAuth2Flow
 from lightstack.connectors.protocols import ConnectorContext
 from lightstack.connectors.storage import (
     STORAGE_CAPABILITIES,
@@ -18,7 +18,7 @@ from lightstack.connectors.storage import (
     StoredFile,
 )
 from lightstack.connectors.transfers import save_response
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.uploading import UploadRequest
 
 # The narrower `drive.file` can neither list existing photos nor add to existing directories.
 SCOPE = "https://www.googleapis.com/auth/drive"
@@ -26,7 +26,7 @@ THUMBNAIL_SIZE_SUFFIX = re.compile(r"=s\d+$")
 DEFAULT_ENDPOINTS = GoogleDriveEndpoints()
 
 
-class GoogleDriveConnector(OAuth2Flow):
+class GoogleDriveConnector(RefreshableOAuth2Flow):
     info = ServiceInfo(
         service="google_drive",
         name="Google Drive",
@@ -76,9 +76,10 @@ class GoogleDriveConnector(OAuth2Flow):
         # A thumbnail link lasts only hours, so it is read when needed and not indexed.
         client = self._create_client(account.credentials)
         item = client.get_json(self._get_file_url(file), params={"fields": "thumbnailLink"})
-        if "thumbnailLink" not in item:
+        # A link without the size suffix would give Drive's default of 220 pixels.
+        if not THUMBNAIL_SIZE_SUFFIX.search(item.get("thumbnailLink", "")):
             return None
-        link = require_trusted_url(item["thumbnailLink"], self._endpoints.thumbnail_urls)
+        link = require_trusted_url(item["thumbnailLink"], self._endpoints.trusted_urls)
         try:
             return client.send("GET", THUMBNAIL_SIZE_SUFFIX.sub(f"=s{max_edge}", link)).content
         except (NotFoundError, RequestRejectedError):
@@ -89,10 +90,8 @@ class GoogleDriveConnector(OAuth2Flow):
         url = self._get_file_url(file)
         save_response(client.send("GET", url, params={"alt": "media"}, stream=True), output_path)
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        return self._create_uploader(account).store_file(file, directory_id or parsers.ROOT_ALIAS)
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        return self._create_uploader(account).store_file(request)
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
         return self._create_uploader(account).create_directory(name)

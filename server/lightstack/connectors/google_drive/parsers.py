@@ -75,6 +75,11 @@ def parse_directory(item: JsonObject) -> RemoteDirectory:
     )
 
 
+@translate_parse_errors()
+def parse_generated_id(body: JsonObject) -> str:
+    return str(body["ids"][0])
+
+
 def parse_error_reason(body: JsonObject) -> str:
     match body:
         case {"error": {"errors": [{"reason": str(reason)}, *_]}}:
@@ -85,8 +90,8 @@ def parse_error_reason(body: JsonObject) -> str:
 
 def _is_listed(item: JsonObject) -> bool:
     mime_type = item.get("mimeType", "")
-    is_indexed_type = mime_type == DIRECTORY_MIME_TYPE or mime_type.startswith("image/")
-    return bool(is_indexed_type and item.get("ownedByMe") and not item.get("trashed"))
+    is_own_image = mime_type.startswith("image/") and item.get("ownedByMe", False)
+    return (is_own_image or mime_type == DIRECTORY_MIME_TYPE) and not item.get("trashed")
 
 
 def _parse_item(item: JsonObject) -> Change:

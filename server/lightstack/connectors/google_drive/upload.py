@@ -1,9 +1,9 @@
-"""Resumable uploads. Drive allows equal names, so the name is looked up before creating."""
+"""Resumable uploads. Drive allows equal names, so a retry finds its copy by a reserved id."""
 
 from http import HTTPStatus
 
 from lightstack.connectors.bearer_client import BearerClient, require_trusted_url
-from lightstack.connectors.errors import NotFoundError, ServiceUnavailableError
+from lightstack.connectors.errors import NameConflictError, NotFoundError, ServiceUnavailableError
 from lightstack.connectors.google_drive import parsers
 from lightstack.connectors.google_drive.client import (
     FILE_FIELDS,
@@ -11,9 +11,14 @@ from lightstack.connectors.google_drive.client import (
     quote_query_value,
 )
 from lightstack.connectors.http import JsonObject, parse_json_object, translate_parse_errors
-from lightstack.connectors.storage import NameConflictError, RemoteDirectory, StoredFile
-from lightstack.connectors.transfers import MEBIBYTE, format_content_range, verify_hash
-from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
+from lightstack.connectors.storage import RemoteDirectory, StoredFile
+from lightstack.connectors.transfers import (
+    MEBIBYTE,
+    format_content_range,
+    translate_missing_session,
+    verify_hash,
+)
+from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile, UploadRequest
 
 # A multiple of 256 KiB, as Drive requires.
 CHUNK_SIZE_BYTES = 8 * MEBIBYTE
@@ -25,13 +30,21 @@ class GoogleDriveUploader:
         self._endpoints = endpoints
 
     @translate_parse_errors()
-    def store_file(self, file: UploadFile, directory_id: str) -> StoredFile:
+    def store_file(self, request: UploadRequest) -> StoredFile:
+        file, directory_id = request.file, request.destination_id or parsers.ROOT_ALIAS
         md5 = file.compute_digest("md5").hex()
-        existing_items = self._find_children(directory_id, file.name)
+        checkpoint_key = f"drive_file_id:{file.name}"
+        file_id = request.checkpoint.get_value(checkpoint_key)
+        # A search can lag behind a write; a read by id cannot.
+        own_item = self._find_file(file_id) if file_id else None
+        existing_items = [own_item] if own_item else self._find_children(directory_id, file.name)
         item = next((item for item in existing_items if item.get("md5Checksum") == md5), None)
         if item is None and existing_items:
             raise NameConflictError(detail="A file with other content has this name")
-        item = item or self._send_chunks(self._start_session(file, directory_id), file)
+        if item is None:
+            file_id = file_id or self._reserve_id()
+            request.checkpoint.save_value(checkpoint_key, file_id)
+            item = self._send_chunks(self._start_session(file, file_id, directory_id), file)
         is_verified = verify_hash(item.get("md5Checksum"), md5)
         return StoredFile(file=parsers.parse_file(item), is_verified=is_verified)
 
@@ -45,16 +58,33 @@ class GoogleDriveUploader:
         item = self._client.post_json(url, params={"fields": FILE_FIELDS}, json=metadata)
         return parsers.parse_directory(item)
 
+    def _reserve_id(self) -> str:
+        url = f"{self._endpoints.api_url}/files/generateIds"
+        return parsers.parse_generated_id(self._client.get_json(url, params={"count": 1}))
+
+    def _find_file(self, file_id: str) -> JsonObject | None:
+        url = f"{self._endpoints.api_url}/files/{file_id}"
+        try:
+            return self._client.get_json(url, params={"fields": FILE_FIELDS})
+        except NotFoundError:
+            return None
+
     def _find_children(self, directory_id: str, name: str) -> list[JsonObject]:
+        """An empty page can precede the match, so every page is read."""
         query = (
             f"{quote_query_value(directory_id)} in parents"
             f" and name = {quote_query_value(name)} and trashed = false"
         )
-        parameters = {"q": query, "fields": f"files({FILE_FIELDS})"}
-        body = self._client.get_json(f"{self._endpoints.api_url}/files", params=parameters)
-        return list(body["files"])
+        parameters = {"q": query, "fields": f"nextPageToken,files({FILE_FIELDS})"}
+        items: list[JsonObject] = []
+        while True:
+            body = self._client.get_json(f"{self._endpoints.api_url}/files", params=parameters)
+            items += body["files"]
+            if "nextPageToken" not in body:
+                return items
+            parameters["pageToken"] = body["nextPageToken"]
 
-    def _start_session(self, file: UploadFile, directory_id: str) -> str:
+    def _start_session(self, file: UploadFile, file_id: str, directory_id: str) -> str:
         response = self._client.send(
             "POST",
             f"{self._endpoints.upload_url}/files",
@@ -63,21 +93,19 @@ class GoogleDriveUploader:
                 "X-Upload-Content-Length": str(file.size_bytes),
             },
             params={"uploadType": "resumable", "fields": FILE_FIELDS},
-            json={"name": file.name, "parents": [directory_id]},
+            json={"id": file_id, "name": file.name, "parents": [directory_id]},
         )
         return require_trusted_url(response.headers["Location"], (self._endpoints.upload_url,))
 
+    @translate_missing_session()
     def _send_chunks(self, session_url: str, file: UploadFile) -> JsonObject:
         offset = 0
         while True:
             chunk = b"".join(file.iter_chunks(offset, CHUNK_SIZE_BYTES))
             headers = {"Content-Range": format_content_range(offset, chunk, file.size_bytes)}
-            try:
-                response = self._client.send(
-                    "PUT", session_url, headers=headers, content=chunk, timeout=UPLOAD_TIMEOUT
-                )
-            except NotFoundError as error:
-                raise ServiceUnavailableError(detail="The upload session has expired") from error
+            response = self._client.send(
+                "PUT", session_url, headers=headers, content=chunk, timeout=UPLOAD_TIMEOUT
+            )
             if response.status_code != HTTPStatus.PERMANENT_REDIRECT:
                 return parse_json_object(response)
             # 308 means "incomplete". Drive can keep less than it was sent, and says how much.

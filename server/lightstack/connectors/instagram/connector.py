@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from lightstack.connectors.capabilities import Capabilities, ServiceInfo
 from lightstack.connectors.errors import (
     NotFoundError,
@@ -34,7 +36,7 @@ DEFAULT_ENDPOINTS = MetaEndpoints(
 )
 
 
-class InstagramConnector:
+class InstagramConnector(OAuth2Flow):
     """Uses the Instagram API with Unified Login, whose token belongs to a business portfolio."""
 
     info = ServiceInfo(
@@ -48,8 +50,6 @@ class InstagramConnector:
     def __init__(
         self, context: ConnectorContext, endpoints: MetaEndpoints = DEFAULT_ENDPOINTS
     ) -> None:
-        self._context = context
-        self._endpoints = endpoints
         provider = OAuth2Provider(
             authorize_url=endpoints.dialog_url,
             token_url=endpoints.token_url,
@@ -57,15 +57,16 @@ class InstagramConnector:
             authorize_parameters={"config_id": context.config_id or "", "prompt": "login"},
             token_method="GET",
         )
-        self._flow = OAuth2Flow(context, provider)
+        super().__init__(context, provider)
+        self._endpoints = endpoints
 
     def start_link(self, callback_url: str) -> LinkRequest:
         if not self._context.config_id:
             raise ServiceMisconfiguredError(detail="INSTAGRAM_CONFIG_ID is not set")
-        return self._flow.start_link(callback_url)
+        return super().start_link(callback_url)
 
     def finish_link(self, callback: LinkCallback) -> list[RemoteIdentity]:
-        credentials = self._flow.exchange_code(callback)
+        credentials = self.exchange_code(callback)
         client = self._create_client(credentials)
         body = client.get_json("me/assigned_instagram_accounts", fields="id", limit=MAX_PAGE_SIZE)
         account_ids = parsers.parse_account_ids(body)
@@ -97,6 +98,13 @@ class InstagramConnector:
             if (photo.remote_id, photo.owner_remote_id) == (photo_id, account.remote_user_id):
                 return PhotoDetails(photo=photo, download_url=photo.large_url)
         raise NotFoundError(detail="The post holds no such image of this account")
+
+    def download_rendition(
+        self, account: RemoteAccount, photo_id: str, max_edge: int | None, output_path: Path
+    ) -> None:
+        """Read the photo again for an unexpired URL of its only size."""
+        url = self.get_photo(account, photo_id).photo.thumb_url
+        self._create_client(account.credentials).download_image(url, output_path)
 
     def _create_client(self, credentials: Credentials) -> GraphClient:
         return GraphClient(self._context, self._endpoints, credentials)

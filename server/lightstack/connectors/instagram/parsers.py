@@ -2,7 +2,12 @@ import re
 
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteAccount, RemoteIdentity
-from lightstack.connectors.meta.parsers import extract_title, parse_next_cursor, parse_timestamp
+from lightstack.connectors.meta.parsers import (
+    extract_title,
+    format_large_url,
+    parse_next_cursor,
+    parse_timestamp,
+)
 from lightstack.connectors.records import Page, Photo
 
 # A carousel item has the id `<post id>-<item id>`, because its caption and link are the post's.
@@ -57,7 +62,7 @@ def _build_photo(remote_id: str, url: str, post: JsonObject, account: RemoteAcco
         caption=caption,
         tags=list(dict.fromkeys(HASHTAG_PATTERN.findall(caption))),
         thumb_url=url,
-        large_url=url,
+        large_url=format_large_url("instagram", account, remote_id),
         # A professional account cannot be private.
         privacy="public",
         added_at=parse_timestamp(post["timestamp"]),

@@ -4,10 +4,12 @@ import hashlib
 import hmac
 import re
 from dataclasses import dataclass
+from pathlib import Path
+from typing import NoReturn
 
 import httpx2
 
-from lightstack.connectors.bearer_client import BearerClient, parse_error_body
+from lightstack.connectors.bearer_client import BearerClient, parse_error_body, require_trusted_url
 from lightstack.connectors.errors import (
     ConnectorError,
     InvalidPageTokenError,
@@ -22,6 +24,7 @@ from lightstack.connectors.http import JsonObject, raise_for_outage, translate_p
 from lightstack.connectors.identity import Credentials
 from lightstack.connectors.protocols import ConnectorContext
 from lightstack.connectors.queries import PageRequest
+from lightstack.connectors.transfers import save_response
 
 MAX_PAGE_SIZE = 100
 INVALID_TOKEN_CODES = (102, 190)
@@ -36,10 +39,11 @@ NODE_ID_PATTERN = re.compile(r"[0-9]+")
 
 @dataclass(frozen=True, kw_only=True)
 class MetaEndpoints:
-    """Both URLs include the API version."""
+    """Both URLs include the API version. `trusted_urls` are the domains that serve images."""
 
     dialog_url: str
     graph_url: str
+    trusted_urls: tuple[str, ...] = ("https://fbcdn.net", "https://cdninstagram.com")
 
     @property
     def token_url(self) -> str:
@@ -50,8 +54,8 @@ class GraphClient:
     def __init__(
         self, context: ConnectorContext, endpoints: MetaEndpoints, credentials: Credentials
     ) -> None:
-        self._client = BearerClient(context.http_client, credentials, raise_for_graph_error)
-        self._graph_url = endpoints.graph_url
+        self._client = BearerClient(context.http_client, credentials, raise_for_error)
+        self._endpoints = endpoints
         # Apps with "Require app secret" switched on refuse a call without this proof.
         proof = hmac.new(
             context.client_secret.encode(), credentials.access_token.encode(), hashlib.sha256
@@ -60,7 +64,7 @@ class GraphClient:
 
     def get_json(self, path: str, **parameters: str | int) -> JsonObject:
         return self._client.get_json(
-            f"{self._graph_url}/{path}", params={**parameters, **self._proof_parameters}
+            f"{self._endpoints.graph_url}/{path}", params={**parameters, **self._proof_parameters}
         )
 
     def get_page(self, path: str, page: PageRequest, **parameters: str) -> JsonObject:
@@ -68,7 +72,14 @@ class GraphClient:
         return self.get_json(path, limit=min(page.size, MAX_PAGE_SIZE), **cursor, **parameters)
 
     def delete_node(self, path: str) -> None:
-        self._client.send("DELETE", f"{self._graph_url}/{path}", params=self._proof_parameters)
+        self._client.send(
+            "DELETE", f"{self._endpoints.graph_url}/{path}", params=self._proof_parameters
+        )
+
+    def download_image(self, url: str, output_path: Path) -> None:
+        trusted_url = require_trusted_url(url, self._endpoints.trusted_urls)
+        response = self._client.send("GET", trusted_url, sends_token=False, stream=True)
+        save_response(response, output_path)
 
 
 def require_node_id(node_id: str) -> str:
@@ -78,7 +89,7 @@ def require_node_id(node_id: str) -> str:
     return node_id
 
 
-def raise_for_graph_error(response: httpx2.Response) -> None:
+def raise_for_error(response: httpx2.Response) -> NoReturn:
     """The status is usually 400 whatever the cause, so the body's `code` decides."""
     body = parse_error_body(response)
     if "error" not in body:

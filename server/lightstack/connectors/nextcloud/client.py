@@ -2,13 +2,16 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import NoReturn
 from urllib.parse import quote
 
 import httpx2
 
 from lightstack.connectors.bearer_client import BearerClient
 from lightstack.connectors.errors import (
+    AccessDeniedError,
     ConnectorError,
+    NameConflictError,
     NotFoundError,
     RequestRejectedError,
     ServiceUnavailableError,
@@ -18,8 +21,9 @@ from lightstack.connectors.errors import (
 from lightstack.connectors.http import raise_for_outage
 from lightstack.connectors.identity import Credentials, RemoteAccount
 from lightstack.connectors.nextcloud.parsers import Resource, parse_multistatus
-from lightstack.connectors.storage import NameConflictError
 from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
+
+ROOT_PATH = "/"
 
 _PROPFIND_BODY = b"""<?xml version="1.0"?>
 <d:propfind xmlns:d="DAV:" xmlns:oc="http://owncloud.org/ns" xmlns:nc="http://nextcloud.org/ns">
@@ -32,6 +36,7 @@ _PROPFIND_BODY = b"""<?xml version="1.0"?>
 _ERRORS_BY_STATUS: Mapping[int, type[ConnectorError]] = {
     # A revoked token gets the same 401; the refresh that follows tells them apart.
     HTTPStatus.UNAUTHORIZED: TokenExpiredError,
+    HTTPStatus.FORBIDDEN: AccessDeniedError,
     HTTPStatus.NOT_FOUND: NotFoundError,
     # WebDAV answers 409 when the parent directory is missing.
     HTTPStatus.CONFLICT: NotFoundError,
@@ -40,10 +45,6 @@ _ERRORS_BY_STATUS: Mapping[int, type[ConnectorError]] = {
     HTTPStatus.PRECONDITION_FAILED: NameConflictError,
     HTTPStatus.LOCKED: ServiceUnavailableError,
     HTTPStatus.INSUFFICIENT_STORAGE: StorageFullError,
-}
-_MESSAGES_BY_STATUS: Mapping[int, str] = {
-    HTTPStatus.FORBIDDEN: "Nextcloud doesn't allow that in this folder.",
-    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "This photo is larger than your Nextcloud accepts.",
 }
 
 
@@ -113,10 +114,13 @@ def call_ocs(
     )
 
 
-def raise_for_error(response: httpx2.Response) -> None:
+def raise_for_error(response: httpx2.Response) -> NoReturn:
     status = response.status_code
     detail = f"Nextcloud answered HTTP {status}"
     if status in _ERRORS_BY_STATUS:
         raise _ERRORS_BY_STATUS[status](detail=detail)
+    if status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        message = "This photo is larger than your Nextcloud accepts."
+        raise RequestRejectedError(message, detail=detail)
     raise_for_outage(response)
-    raise RequestRejectedError(_MESSAGES_BY_STATUS.get(status), detail=detail)
+    raise RequestRejectedError(detail=detail)

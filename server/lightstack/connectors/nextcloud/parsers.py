@@ -8,6 +8,7 @@ from xml.etree.ElementTree import Element
 
 from defusedxml import ElementTree
 
+from lightstack.connectors.directory_scan import DirectoryPage
 from lightstack.connectors.errors import ServiceUnavailableError
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteIdentity
@@ -49,6 +50,15 @@ def parse_multistatus(content: bytes) -> list[Resource]:
     if not responses:
         raise ServiceUnavailableError(detail="The multistatus body has no response element")
     return [_parse_resource(response) for response in responses]
+
+
+def parse_listing(resources: list[Resource], base_url: str) -> DirectoryPage:
+    return DirectoryPage(
+        [
+            parse_directory(item, base_url) if item.is_directory else parse_file(item, base_url)
+            for item in resources
+        ]
+    )
 
 
 @translate_parse_errors()

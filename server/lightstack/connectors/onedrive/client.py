@@ -8,7 +8,9 @@ from urllib.parse import quote
 import httpx2
 
 from lightstack.connectors.errors import (
+    AccessDeniedError,
     ConnectorError,
+    NameConflictError,
     NotFoundError,
     RateLimitedError,
     RequestRejectedError,
@@ -17,15 +19,17 @@ from lightstack.connectors.errors import (
     TokenExpiredError,
 )
 from lightstack.connectors.http import parse_retry_after, raise_for_outage
-from lightstack.connectors.storage import CursorExpiredError, NameConflictError
+from lightstack.connectors.storage import CursorExpiredError
 
 _THROTTLING_STATUSES = (HTTPStatus.SERVICE_UNAVAILABLE, 509)
 _ERRORS_BY_STATUS: dict[int, type[ConnectorError]] = {
     HTTPStatus.UNAUTHORIZED: TokenExpiredError,
+    HTTPStatus.FORBIDDEN: AccessDeniedError,
     HTTPStatus.NOT_FOUND: NotFoundError,
     HTTPStatus.CONFLICT: NameConflictError,
     HTTPStatus.GONE: CursorExpiredError,
     HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE: ServiceUnavailableError,
+    HTTPStatus.LOCKED: ServiceUnavailableError,
     HTTPStatus.INSUFFICIENT_STORAGE: StorageFullError,
 }
 

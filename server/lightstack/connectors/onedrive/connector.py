@@ -4,7 +4,7 @@ from lightstack.connectors.bearer_client import BearerClient, require_trusted_ur
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.errors import NotFoundError, RequestRejectedError
 from lightstack.connectors.identity import Credentials, LinkCallback, RemoteAccount, RemoteIdentity
-from lightstack.connectors.oauth2 import OAuth2Flow, OAuth2Provider
+from lightstack.connectors.oauth2 import OAuth2Provider, RefreshableOAuth2Flow
 from lightstack.connectors.onedrive import parsers
 from lightstack.connectors.onedrive.client import OneDriveEndpoints, raise_for_error
 from lightstack.connectors.onedrive.upload import OneDriveUploader
@@ -17,14 +17,14 @@ from lightstack.connectors.storage import (
     StoredFile,
 )
 from lightstack.connectors.transfers import save_response
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.uploading import UploadRequest
 
 SCOPE = "Files.ReadWrite User.Read offline_access"
 PAGE_SIZE = 1000
 DEFAULT_ENDPOINTS = OneDriveEndpoints()
 
 
-class OneDriveConnector(OAuth2Flow):
+class OneDriveConnector(RefreshableOAuth2Flow):
     """Microsoft has no call that revokes one app's grant, so this is no `GrantRevoker`."""
 
     info = ServiceInfo(
@@ -70,10 +70,8 @@ class OneDriveConnector(OAuth2Flow):
         response = self._create_client(account.credentials).send("GET", url, stream=True)
         save_response(response, output_path)
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        return self._create_uploader(account).store_file(file, directory_id)
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        return self._create_uploader(account).store_file(request)
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
         return self._create_uploader(account).create_directory(name)

@@ -1,14 +1,19 @@
 """Upload sessions that fail on a taken name instead of replacing the file."""
 
 from lightstack.connectors.bearer_client import BearerClient
-from lightstack.connectors.errors import NotFoundError, ServiceUnavailableError
+from lightstack.connectors.errors import NameConflictError, NotFoundError
 from lightstack.connectors.http import JsonObject, parse_json_object
 from lightstack.connectors.onedrive import parsers
 from lightstack.connectors.onedrive.client import OneDriveEndpoints
 from lightstack.connectors.onedrive.quick_xor_hash import compute_quick_xor_hash
-from lightstack.connectors.storage import NameConflictError, RemoteDirectory, StoredFile
-from lightstack.connectors.transfers import format_content_range, read_chunks, verify_hash
-from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
+from lightstack.connectors.storage import RemoteDirectory, StoredFile
+from lightstack.connectors.transfers import (
+    format_content_range,
+    read_chunks,
+    translate_missing_session,
+    verify_hash,
+)
+from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile, UploadRequest
 
 # Graph requires a multiple of 320 KiB and recommends 5 to 10 MiB.
 CHUNK_SIZE_BYTES = 24 * 327_680
@@ -20,8 +25,9 @@ class OneDriveUploader:
         self._client = client
         self._endpoints = endpoints
 
-    def store_file(self, file: UploadFile, directory_id: str | None) -> StoredFile:
-        item_url = self._endpoints.get_child_url(directory_id, file.name)
+    def store_file(self, request: UploadRequest) -> StoredFile:
+        file = request.file
+        item_url = self._endpoints.get_child_url(request.destination_id, file.name)
         expected_hash = compute_quick_xor_hash(file.path)
         try:
             session = self._client.post_json(
@@ -53,21 +59,19 @@ class OneDriveUploader:
         except NotFoundError as error:
             raise NameConflictError(detail="An unfinished upload holds the name") from error
 
+    @translate_missing_session()
     def _send_chunks(self, upload_url: str, file: UploadFile) -> JsonObject:
         """Return the last response, which is the new item."""
         body: JsonObject = {}
         for offset, chunk in read_chunks(file.path, CHUNK_SIZE_BYTES):
-            try:
-                # The URL is preauthenticated, and can answer 401 to a bearer token.
-                response = self._client.send(
-                    "PUT",
-                    upload_url,
-                    headers={"Content-Range": format_content_range(offset, chunk, file.size_bytes)},
-                    sends_token=False,
-                    content=chunk,
-                    timeout=UPLOAD_TIMEOUT,
-                )
-            except NotFoundError as error:
-                raise ServiceUnavailableError(detail="The upload session has expired") from error
+            # The URL is preauthenticated, and can answer 401 to a bearer token.
+            response = self._client.send(
+                "PUT",
+                upload_url,
+                headers={"Content-Range": format_content_range(offset, chunk, file.size_bytes)},
+                sends_token=False,
+                content=chunk,
+                timeout=UPLOAD_TIMEOUT,
+            )
             body = parse_json_object(response)
         return body

@@ -2,12 +2,16 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from typing import NoReturn
 
 import httpx2
 
 from lightstack.connectors.bearer_client import BearerClient
+from lightstack.connectors.directory_scan import DirectoryPage
 from lightstack.connectors.errors import (
+    AccessDeniedError,
     ConnectorError,
+    NameConflictError,
     NotFoundError,
     RateLimitedError,
     RequestRejectedError,
@@ -23,13 +27,17 @@ from lightstack.connectors.http import (
     translate_parse_errors,
 )
 from lightstack.connectors.identity import Credentials
+from lightstack.connectors.pcloud.parsers import parse_listing
 from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
 
+ROOT_ID = "0"
 US_HOSTNAME = "api.pcloud.com"
 EUROPE_HOSTNAME = "eapi.pcloud.com"
 
 _ERRORS_BY_RESULT: Mapping[int, type[ConnectorError]] = {
     2002: NotFoundError,
+    2003: AccessDeniedError,
+    2004: NameConflictError,
     2005: NotFoundError,
     2008: StorageFullError,
     2009: NotFoundError,
@@ -42,10 +50,7 @@ _ERRORS_BY_THOUSAND: Mapping[int, type[ConnectorError]] = {
     4: RateLimitedError,
     5: ServiceUnavailableError,
 }
-_MESSAGES_BY_RESULT = {
-    2001: "pCloud doesn't accept this file name.",
-    2003: "pCloud doesn't allow that in this folder.",
-}
+_MESSAGES_BY_RESULT = {2001: "pCloud doesn't accept this file name."}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -69,6 +74,9 @@ class PCloudClient:
 
     def call(self, method: str, **parameters: str | int) -> JsonObject:
         return _parse_result(self._send_call(method, parameters))
+
+    def list_directory(self, directory_id: str) -> DirectoryPage:
+        return parse_listing(self.call("listfolder", folderid=directory_id))
 
     def get_image(self, method: str, **parameters: str | int) -> bytes:
         response = self._send_call(method, parameters)
@@ -114,6 +122,6 @@ def _parse_result(response: httpx2.Response) -> JsonObject:
     return body
 
 
-def _raise_for_http_error(response: httpx2.Response) -> None:
+def _raise_for_http_error(response: httpx2.Response) -> NoReturn:
     raise_for_outage(response)
     raise ServiceUnavailableError(detail=f"pCloud answered HTTP {response.status_code}")

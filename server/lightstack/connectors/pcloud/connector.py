@@ -1,13 +1,11 @@
 """pCloud, in its United States and European regions."""
 
-import math
-from collections.abc import Sequence
 from dataclasses import replace
-from functools import partial
+from datetime import timedelta
 from pathlib import Path
 
 from lightstack.connectors.capabilities import ServiceInfo
-from lightstack.connectors.directory_scan import Entry, ScanCursor, scan_directories
+from lightstack.connectors.directory_scan import ScanCursor, scan_directories
 from lightstack.connectors.errors import RequestRejectedError
 from lightstack.connectors.identity import (
     Credentials,
@@ -18,23 +16,23 @@ from lightstack.connectors.identity import (
 )
 from lightstack.connectors.oauth2 import SIGN_IN_FAILED_MESSAGE, OAuth2Flow, OAuth2Provider
 from lightstack.connectors.pcloud import parsers
-from lightstack.connectors.pcloud.client import US_HOSTNAME, PCloudClient, PCloudEndpoints
+from lightstack.connectors.pcloud.client import ROOT_ID, US_HOSTNAME, PCloudClient, PCloudEndpoints
+from lightstack.connectors.pcloud.upload import PCloudUploader
 from lightstack.connectors.protocols import ConnectorContext
 from lightstack.connectors.storage import (
     STORAGE_CAPABILITIES,
     ChangePage,
-    NameConflictError,
     RemoteDirectory,
     RemoteFile,
     StoredFile,
 )
-from lightstack.connectors.transfers import save_response, verify_hash
-from lightstack.connectors.uploading import UploadFile
+from lightstack.connectors.transfers import save_response
+from lightstack.connectors.uploading import UploadRequest
 
-ROOT_DIRECTORY_ID = "0"
 DIFF_PAGE_SIZE = 1000
+# pCloud may compact events, deletions included, after six months.
+MAX_CURSOR_AGE = timedelta(days=150)
 MAX_THUMBNAIL_HEIGHT_PIXELS = 1024
-THUMBNAIL_STEP_PIXELS = 16
 DEFAULT_ENDPOINTS = PCloudEndpoints()
 
 
@@ -52,7 +50,7 @@ class PCloudConnector:
     def start_link(self, callback_url: str) -> LinkRequest:
         return self._create_flow(US_HOSTNAME).start_link(callback_url)
 
-    def finish_link(self, callback: LinkCallback) -> Sequence[RemoteIdentity]:
+    def finish_link(self, callback: LinkCallback) -> list[RemoteIdentity]:
         hostname = callback.parameters.get("hostname", US_HOSTNAME)
         # The value comes from the browser, and that host receives the client secret.
         if hostname not in self._endpoints.api_urls:
@@ -67,15 +65,17 @@ class PCloudConnector:
         self._create_client(account.credentials).call("logout")
 
     def list_changes(self, account: RemoteAccount, cursor: str | None) -> ChangePage:
-        """Walk the directories once, then follow the event log from where the walk began."""
+        """Traverse the directories once, then follow the event log from where that began."""
         client = self._create_client(account.credentials)
         if cursor is None:
             diff_id = parsers.parse_diff_id(client.call("diff", last=0))
-            scan = ScanCursor(diff_id, [ROOT_DIRECTORY_ID])
+            scan = ScanCursor(revision=diff_id, pending_directory_ids=[ROOT_ID])
         else:
-            scan = ScanCursor.parse(cursor)
+            scan = ScanCursor.parse(cursor, MAX_CURSOR_AGE)
         if scan.pending_directory_ids:
-            return scan_directories(scan, partial(_list_directory, client))
+            return scan_directories(
+                scan, lambda directory_id, _: client.list_directory(directory_id)
+            )
         return parsers.parse_diff(client.call("diff", diffid=scan.revision, limit=DIFF_PAGE_SIZE))
 
     def get_thumbnail(
@@ -83,10 +83,11 @@ class PCloudConnector:
     ) -> bytes | None:
         if max_edge > MAX_THUMBNAIL_HEIGHT_PIXELS:
             return None
-        edge = math.ceil(max_edge / THUMBNAIL_STEP_PIXELS) * THUMBNAIL_STEP_PIXELS
         client = self._create_client(account.credentials)
         try:
-            return client.get_image("getthumb", fileid=file.remote_id, size=f"{edge}x{edge}")
+            return client.get_image(
+                "getthumb", fileid=file.remote_id, size=f"{max_edge}x{max_edge}"
+            )
         except RequestRejectedError:
             return None
 
@@ -95,26 +96,11 @@ class PCloudConnector:
         link = client.call("getfilelink", fileid=file.remote_id)
         save_response(client.open_download(parsers.parse_download_location(link)), output_path)
 
-    def store_file(
-        self, account: RemoteAccount, file: UploadFile, directory_id: str | None
-    ) -> StoredFile:
-        """pCloud cannot refuse a taken name, so the directory is checked first.
-
-        If another upload takes the name in between, pCloud renames this file.
-        """
-        client = self._create_client(account.credentials)
-        directory_id = directory_id or ROOT_DIRECTORY_ID
-        sha1 = file.compute_digest("sha1").hex()
-        for entry in _list_directory(client, directory_id):
-            if entry.name.lower() == file.name.lower():
-                return _match_existing_file(client, entry, sha1)
-        remote_file, remote_sha1 = parsers.parse_upload(client.upload_file(file, directory_id))
-        return StoredFile(file=remote_file, is_verified=verify_hash(remote_sha1, sha1))
+    def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
+        return PCloudUploader(self._create_client(account.credentials)).store_file(request)
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:
-        client = self._create_client(account.credentials)
-        body = client.call("createfolderifnotexists", folderid=ROOT_DIRECTORY_ID, name=name)
-        return parsers.parse_created_directory(body)
+        return PCloudUploader(self._create_client(account.credentials)).create_directory(name)
 
     def _create_client(self, credentials: Credentials) -> PCloudClient:
         return PCloudClient(self._context.http_client, self._endpoints, credentials)
@@ -125,15 +111,3 @@ class PCloudConnector:
             token_url=f"{self._endpoints.api_urls[hostname]}/oauth2_token",
         )
         return OAuth2Flow(self._context, provider)
-
-
-def _list_directory(client: PCloudClient, directory_id: str) -> list[Entry]:
-    return parsers.parse_listing(client.call("listfolder", folderid=directory_id))
-
-
-def _match_existing_file(client: PCloudClient, entry: Entry, sha1: str) -> StoredFile:
-    if isinstance(entry, RemoteFile):
-        checksums = client.call("checksumfile", fileid=entry.remote_id)
-        if checksums.get("sha1") == sha1:
-            return StoredFile(file=entry, is_verified=True)
-    raise NameConflictError(detail="The name belongs to different content")

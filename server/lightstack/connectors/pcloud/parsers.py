@@ -2,7 +2,7 @@
 
 from email.utils import parsedate_to_datetime
 
-from lightstack.connectors.directory_scan import Entry, ScanCursor
+from lightstack.connectors.directory_scan import DirectoryPage, Entry, ScanCursor
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteIdentity
 from lightstack.connectors.storage import (
@@ -15,7 +15,8 @@ from lightstack.connectors.storage import (
     RemovedFile,
 )
 
-_EVENTS_THAT_NEED_A_SCAN = ("reset", "acceptedsharein", "removedsharein")
+# An accepted share needs no scan: pCloud reports each item in it as created.
+_EVENTS_THAT_NEED_A_SCAN = ("reset", "removedsharein")
 
 
 @translate_parse_errors()
@@ -29,8 +30,8 @@ def parse_identity(body: JsonObject, credentials: Credentials) -> RemoteIdentity
 
 
 @translate_parse_errors()
-def parse_listing(body: JsonObject) -> list[Entry]:
-    return [_parse_entry(metadata) for metadata in body["metadata"].get("contents", [])]
+def parse_listing(body: JsonObject) -> DirectoryPage:
+    return DirectoryPage(list(map(_parse_entry, body["metadata"].get("contents", []))))
 
 
 @translate_parse_errors()
@@ -47,14 +48,14 @@ def parse_diff_id(body: JsonObject) -> str:
 def parse_diff(body: JsonObject) -> ChangePage:
     events = body["entries"]
     if any(event["event"] in _EVENTS_THAT_NEED_A_SCAN for event in events):
-        raise CursorExpiredError(detail="The diff holds a reset or a changed share")
-    changes = [change for event in events if (change := _parse_event(event))]
+        raise CursorExpiredError(detail="The diff holds a reset or a removed share")
+    changes = [change for event in events for change in _parse_event(event)]
     # A directory that moved during the first scan may never have been listed.
     moved_directory_ids = [
         str(event["metadata"]["folderid"]) for event in events if event["event"] == "modifyfolder"
     ]
-    cursor = ScanCursor(parse_diff_id(body), moved_directory_ids)
-    return ChangePage(changes=changes, cursor=cursor.serialise(), has_more=bool(events))
+    cursor = ScanCursor(revision=parse_diff_id(body), pending_directory_ids=moved_directory_ids)
+    return ChangePage(changes=changes, cursor=cursor.model_dump_json(), has_more=bool(events))
 
 
 @translate_parse_errors()
@@ -69,16 +70,19 @@ def parse_download_location(body: JsonObject) -> str:
     return f"{body['hosts'][0]}{body['path']}"
 
 
-def _parse_event(event: JsonObject) -> Change | None:
-    match event["event"]:
-        case "createfile" | "modifyfile" | "createfolder" | "modifyfolder":
-            return _parse_entry(event["metadata"])
-        case "deletefile":
-            return RemovedFile(str(event["metadata"]["fileid"]))
-        case "deletefolder":
-            return RemovedDirectory(str(event["metadata"]["folderid"]))
+def _parse_event(event: JsonObject) -> list[Change]:
+    match event["event"], event.get("metadata", {}):
+        case "createfile" | "modifyfile", {"deletedfileid": replaced_id} as metadata:
+            # A file that another one replaces gets no `deletefile` event.
+            return [RemovedFile(str(replaced_id)), _parse_file(metadata)]
+        case "createfile" | "modifyfile" | "createfolder" | "modifyfolder", metadata:
+            return [_parse_entry(metadata)]
+        case "deletefile", metadata:
+            return [RemovedFile(str(metadata["fileid"]))]
+        case "deletefolder", metadata:
+            return [RemovedDirectory(str(metadata["folderid"]))]
         case _:
-            return None
+            return []
 
 
 def _parse_entry(metadata: JsonObject) -> Entry:

@@ -11,6 +11,7 @@ import httpx2
 
 from lightstack.connectors.bearer_client import parse_error_body, require_trusted_url
 from lightstack.connectors.errors import (
+    NameConflictError,
     NotFoundError,
     RequestRejectedError,
     ServiceMisconfiguredError,
@@ -29,16 +30,16 @@ from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
 MAX_PAGE_SIZE = 100
 MAX_REDIRECT_COUNT = 3
 KEY_PATTERN = re.compile(r"[A-Za-z0-9]+(-[0-9]+)?")
-OAUTH_URL = "https://api.smugmug.com/services/oauth/1.0a"
 
 
 @dataclass(frozen=True, kw_only=True)
 class SmugMugEndpoints:
+    """`trusted_urls` are the domains to which a signed request may go."""
+
     api_url: str = "https://api.smugmug.com"
     upload_url: str = "https://upload.smugmug.com/"
-    # Signed requests may go to this host and its subdomains only.
-    trusted_url: str = "https://smugmug.com"
-    oauth_url: str = OAUTH_URL
+    trusted_urls: tuple[str, ...] = ("https://smugmug.com",)
+    oauth_url: str = "https://api.smugmug.com/services/oauth/1.0a"
 
     @property
     def oauth(self) -> OAuth1Endpoints:
@@ -77,7 +78,7 @@ class SmugMugClient:
         return parse_json_object(self._send(method, f"{self._endpoints.api_url}{uri}", body))
 
     def download_image(self, url: str, output_path: Path) -> None:
-        trusted_url = require_trusted_url(url, (self._endpoints.trusted_url,))
+        trusted_url = require_trusted_url(url, self._endpoints.trusted_urls)
         save_response(self._send("GET", trusted_url, stream=True), output_path)
 
     def upload_file(self, file: UploadFile, headers: Mapping[str, bytes]) -> JsonObject:
@@ -91,7 +92,7 @@ class SmugMugClient:
             timeout=UPLOAD_TIMEOUT,
         )
         response = send_request(http_client, request)
-        raise_for_smugmug_error(response)
+        raise_for_error(response)
         return parse_json_object(response)
 
     def _send(
@@ -108,11 +109,9 @@ class SmugMugClient:
             response = send_request(http_client, request, stream=stream)
             read_error_body(response)
             if response.next_request is None:
-                raise_for_smugmug_error(response)
+                raise_for_error(response)
                 return response
-            url = require_trusted_url(
-                str(response.next_request.url), (self._endpoints.trusted_url,)
-            )
+            url = require_trusted_url(str(response.next_request.url), self._endpoints.trusted_urls)
         raise ServiceUnavailableError(detail=f"More than {MAX_REDIRECT_COUNT} redirects")
 
     def _sign_request(self, method: str, url: str) -> str:
@@ -127,7 +126,7 @@ def build_album_uri(album_id: str) -> str:
     return f"/api/v2/album/{_require_key(album_id)}"
 
 
-def raise_for_smugmug_error(response: httpx2.Response) -> None:
+def raise_for_error(response: httpx2.Response) -> None:
     raise_for_outage(response)
     if not response.is_error:
         return
@@ -141,7 +140,7 @@ def raise_for_smugmug_error(response: httpx2.Response) -> None:
     if response.status_code == HTTPStatus.NOT_FOUND:
         raise NotFoundError(detail=detail)
     if response.status_code == HTTPStatus.CONFLICT:
-        raise RequestRejectedError("SmugMug already has something with this name.", detail=detail)
+        raise NameConflictError("SmugMug already has something with this name.", detail=detail)
     if response.status_code in (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN):
         raise RequestRejectedError(
             "Lightstack isn't allowed to do that. Give it Full access and Modify permission in"

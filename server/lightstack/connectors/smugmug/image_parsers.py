@@ -1,12 +1,13 @@
 """SmugMug's images and albums. Their image URLs point to this server, which signs the download."""
 
 from datetime import datetime
+from functools import partial
 from pathlib import PurePosixPath
 from zoneinfo import ZoneInfo
 
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import RemoteAccount
-from lightstack.connectors.media_urls import ORIGINAL, format_media_url
+from lightstack.connectors.media_urls import ORIGINAL, build_renditions, format_media_url
 from lightstack.connectors.records import (
     Album,
     AlbumReference,
@@ -16,7 +17,6 @@ from lightstack.connectors.records import (
     Photo,
     PhotoDetails,
     Privacy,
-    Rendition,
 )
 from lightstack.connectors.smugmug.parsers import (
     get_expansion,
@@ -29,8 +29,8 @@ from lightstack.connectors.values import convert_html_to_text, parse_coordinates
 
 SERVICE = "smugmug"
 SERVER_TIME_ZONE = ZoneInfo("America/Los_Angeles")
-# Anyone who has the link can open an unlisted album.
-PRIVACY_BY_NAME: dict[str, Privacy] = {"Public": "public", "Unlisted": "public"}
+# The user must not be told that an unlisted album is private: anyone with the link can open it.
+OPEN_PRIVACY_NAMES = ("Public", "Unlisted")
 EXIF_LABELS = {
     "Make": "Make",
     "Model": "Model",
@@ -97,7 +97,7 @@ def _parse_photo(body: JsonObject, image: JsonObject, account: RemoteAccount) ->
         tags=image["KeywordArray"],
         thumb_url=_format_url(account, image, RENDITION_EDGES[0]),
         large_url=_format_url(account, image, RENDITION_EDGES[-1]),
-        renditions=_build_renditions(account, image, width, height) if width and height else [],
+        renditions=build_renditions(partial(_format_url, account, image), width, height),
         privacy="private" if image["Hidden"] else _parse_privacy(_get_album(body, image)),
         width=width,
         height=height,
@@ -122,19 +122,6 @@ def _parse_album(body: JsonObject, album: JsonObject, account: RemoteAccount) ->
     )
 
 
-def _build_renditions(
-    account: RemoteAccount, image: JsonObject, width: int, height: int
-) -> list[Rendition]:
-    renditions = []
-    for edge in RENDITION_EDGES:
-        scale = min(1, edge / max(width, height))
-        size = max(1, round(width * scale)), max(1, round(height * scale))
-        renditions.append(Rendition(_format_url(account, image, edge), *size))
-        if scale == 1:
-            break
-    return renditions
-
-
 def _format_url(account: RemoteAccount, image: JsonObject, variant: int | str) -> str:
     return format_media_url(SERVICE, account.account_id, format_image_id(image), str(variant))
 
@@ -144,7 +131,10 @@ def _get_album(body: JsonObject, image: JsonObject) -> JsonObject:
 
 
 def _parse_privacy(album: JsonObject) -> Privacy:
-    return PRIVACY_BY_NAME.get(album.get("Privacy", ""), "private")
+    is_protected = album.get("SecurityType", "None") != "None"
+    return (
+        "public" if album.get("Privacy") in OPEN_PRIVACY_NAMES and not is_protected else "private"
+    )
 
 
 def _parse_taken_at(image: JsonObject) -> datetime | None:

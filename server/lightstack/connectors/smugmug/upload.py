@@ -5,7 +5,7 @@ import html
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from lightstack.connectors.errors import ConnectorError
+from lightstack.connectors.errors import ConnectorError, NameConflictError
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteAccount
 from lightstack.connectors.protocols import ConnectorContext
@@ -65,15 +65,19 @@ class SmugMugUploader:
 
     def create_destination(self, account: RemoteAccount, title: str) -> str:
         client = self._create_client(account.credentials)
-        children_uri = (
-            f"{parsers.parse_root_node_uri(client.get_json('/api/v2!authuser'))}!children"
-        )
-        for body in client.iter_pages(children_uri):
-            if album_id := parsers.find_private_album_id(body, title):
-                return album_id
+        root_uri = parsers.parse_root_node_uri(client.get_json("/api/v2!authuser"))
+        children_uri = f"{root_uri}!children"
+        if album_id := _find_private_album(client, children_uri, title):
+            return album_id
         node = {"Type": "Album", "Name": title, "Privacy": "Private"}
-        created_node = parsers.get_object(client.send_json("POST", children_uri, node))
-        return parsers.parse_node_album_id(created_node)
+        try:
+            body = client.send_json("POST", children_uri, node)
+        except NameConflictError:
+            # A concurrent upload can create the default album first.
+            if album_id := _find_private_album(client, children_uri, title):
+                return album_id
+            raise
+        return parsers.parse_node_album_id(parsers.get_object(body))
 
     def set_location(self, account: RemoteAccount, photo_id: str, location: Coordinates) -> None:
         self._patch_image(account, photo_id, {"Latitude": location.lat, "Longitude": location.lon})
@@ -91,6 +95,13 @@ class SmugMugUploader:
 
     def _create_client(self, credentials: Credentials) -> SmugMugClient:
         return SmugMugClient(self._context, self._endpoints, credentials)
+
+
+def _find_private_album(client: SmugMugClient, children_uri: str, title: str) -> str | None:
+    for body in client.iter_pages(children_uri):
+        if album_id := parsers.find_private_album_id(body, title):
+            return album_id
+    return None
 
 
 def _build_upload_headers(request: UploadRequest, album_uri: str, md5: bytes) -> dict[str, bytes]:
@@ -115,9 +126,8 @@ def _format_header_text(text: str) -> str:
 @translate_parse_errors()
 def _is_copy_of_upload(image: JsonObject, request: UploadRequest, md5: str) -> bool:
     """An identical file that predates the request is the user's earlier upload, not this one."""
-    if image.get("ArchivedMD5") != md5 or image["FileName"] != _format_header_text(
-        request.file.name
-    ):
+    file_name = _format_header_text(request.file.name)
+    if image.get("ArchivedMD5") != md5 or image["FileName"] != file_name:
         return False
     uploaded_at = datetime.fromisoformat(image["DateTimeUploaded"])
     return uploaded_at >= request.accepted_at - CLOCK_SKEW_TOLERANCE

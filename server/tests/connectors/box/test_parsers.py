@@ -8,14 +8,17 @@ import pytest
 from lightstack.connectors import errors
 from lightstack.connectors.box import parsers
 from lightstack.connectors.box.client import raise_for_error
+from lightstack.connectors.directory_scan import ScanCursor
 from lightstack.connectors.http import JsonObject
 from lightstack.connectors.identity import Credentials
 from lightstack.connectors.oauth2 import parse_credentials
-from lightstack.connectors.storage import RemoteFile
+from lightstack.connectors.storage import CursorExpiredError, RemoteFile
 from tests.support.responses import build_response
 from tests.support.service_examples import load_example
 
 LoadExample = Callable[[str], JsonObject]
+
+WEB_URL = "https://app.box.com"
 
 
 @pytest.fixture
@@ -39,7 +42,7 @@ def test_the_user_example_gives_an_identity(load: LoadExample) -> None:
 
 
 def test_the_listing_example_gives_a_file_with_a_lower_case_hash(load: LoadExample) -> None:
-    [file] = parsers.parse_items(load("folder_items"), "https://app.box.com")
+    [file] = parsers.parse_listing(load("folder_items"), WEB_URL).entries
 
     assert isinstance(file, RemoteFile)
     assert file.version == "85136c79cbf9fe36bb9d05d0639c70c265c18d37"
@@ -81,10 +84,21 @@ def test_both_shapes_of_a_conflict_name_the_item(conflicts: object) -> None:
 
 
 def test_a_restored_directory_is_listed_again() -> None:
+    directory = {"type": "folder", "name": "Trips"}
     events = [
-        {"event_type": "ITEM_UNDELETE_VIA_TRASH", "source": {"type": "folder", "id": "7"}},
-        {"event_type": "ITEM_RENAME", "source": {"type": "folder", "id": "8"}},
+        {"event_type": "ITEM_UNDELETE_VIA_TRASH", "source": {**directory, "id": "7"}},
+        {"event_type": "ITEM_RENAME", "source": {**directory, "id": "8"}},
         {"event_type": "ITEM_COPY", "source": None},
     ]
 
-    assert parsers.parse_populated_directory_ids({"entries": events}) == ["7"]
+    page = parsers.parse_events({"entries": events, "next_stream_position": 9}, WEB_URL)
+
+    assert ScanCursor.parse(str(page.cursor)).pending_directory_ids == ["7"]
+
+
+@pytest.mark.parametrize("event_type", ["COLLAB_ADD_COLLABORATOR", "COLLAB_REMOVE_COLLABORATOR"])
+def test_a_changed_collaboration_starts_a_full_scan(event_type: str) -> None:
+    body = {"entries": [{"event_type": event_type, "source": None}], "next_stream_position": 9}
+
+    with pytest.raises(CursorExpiredError):
+        parsers.parse_events(body, WEB_URL)

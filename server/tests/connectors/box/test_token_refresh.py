@@ -13,9 +13,7 @@ from lightstack.accounts.encryption import decrypt_credentials, encrypt_credenti
 from lightstack.accounts.models import LinkedAccount
 from lightstack.database import get_current_time
 from lightstack.extensions import db
-from tests.support.libraries import Library, OpenLibrary, open_library
-
-__all__ = ["open_library"]
+from tests.support.libraries import Library, OpenLibrary
 
 REQUEST_COUNT = 20
 
@@ -25,6 +23,15 @@ class SeparateLocks:
 
     def get(self, _account_id: str) -> Lock:
         return Lock()
+
+
+def set_expiry_time_to_now(library: Library) -> None:
+    with library.app.app_context():
+        account = db.session.get_one(LinkedAccount, library.account.id)
+        credentials = decrypt_credentials(account.encrypted_credentials)
+        expired_credentials = replace(credentials, expires_at=get_current_time())
+        account.encrypted_credentials = encrypt_credentials(expired_credentials)
+        db.session.commit()
 
 
 @pytest.fixture
@@ -77,13 +84,16 @@ def test_a_refused_refresh_is_not_repeated(
 def test_a_token_at_its_expiry_time_is_refreshed_before_use(
     library: Library, request_thumbnails: Callable[[], set[int]]
 ) -> None:
-    with library.app.app_context():
-        account = db.session.get_one(LinkedAccount, library.account.id)
-        credentials = decrypt_credentials(account.encrypted_credentials)
-        expired_credentials = replace(credentials, expires_at=get_current_time())
-        account.encrypted_credentials = encrypt_credentials(expired_credentials)
-        db.session.commit()
+    set_expiry_time_to_now(library)
 
     assert request_thumbnails() == {200}
     assert library.control.get_call_count("token") == 1
     assert library.control.get_call_count("metadata") == REQUEST_COUNT
+
+
+def test_the_index_is_served_while_the_token_endpoint_is_down(library: Library) -> None:
+    library.refresh()
+    set_expiry_time_to_now(library)
+    library.control.add_fault(Fault(kind="status", operation="token", count=None))
+
+    assert library.account.get_json("/photos", tab="photos")["items"]

@@ -9,9 +9,10 @@ from lightstack.connectors import errors
 from lightstack.connectors.dropbox import parsers
 from lightstack.connectors.dropbox.client import raise_for_error
 from lightstack.connectors.dropbox.content_hash import compute_content_hash
+from lightstack.connectors.errors import NameConflictError
 from lightstack.connectors.http import JsonObject
 from lightstack.connectors.identity import Credentials
-from lightstack.connectors.storage import NameConflictError, RemoteDirectory, RemoteFile
+from lightstack.connectors.storage import RemoteDirectory, RemoteFile
 from tests.support.responses import build_response
 from tests.support.service_examples import load_example
 
@@ -57,6 +58,9 @@ def test_the_upload_examples_give_a_session_and_a_file(load: LoadExample) -> Non
     ("status", "error", "expected_type"),
     [
         (401, {".tag": "expired_access_token"}, errors.TokenExpiredError),
+        (401, {".tag": "invalid_access_token"}, errors.TokenExpiredError),
+        (401, {".tag": "route_access_denied"}, errors.RequestRejectedError),
+        (409, {".tag": "incorrect_offset"}, errors.ServiceUnavailableError),
         (401, {".tag": "missing_scope"}, errors.ServiceMisconfiguredError),
         (409, {".tag": "path", "path": {".tag": "not_found"}}, errors.NotFoundError),
         (409, {".tag": "path", "reason": {".tag": "insufficient_space"}}, errors.StorageFullError),

@@ -10,7 +10,7 @@ from lightstack.connectors.google_drive.client import quote_query_value, raise_f
 from lightstack.connectors.http import JsonObject
 from lightstack.connectors.identity import Credentials
 from lightstack.connectors.records import Coordinates
-from lightstack.connectors.storage import RemoteFile, RemovedDirectory, RemovedFile
+from lightstack.connectors.storage import RemoteDirectory, RemoteFile, RemovedDirectory, RemovedFile
 from tests.support.responses import build_response
 from tests.support.service_examples import load_example
 
@@ -71,6 +71,20 @@ def test_a_change_outside_the_listing_is_a_removal(change: JsonObject) -> None:
     changes = parsers.parse_change_list({"changes": [{"fileId": "a", **change}]})
 
     assert changes == [RemovedFile("a"), RemovedDirectory("a")]
+
+
+def test_the_generated_ids_example_gives_an_id(load: LoadExample) -> None:
+    body = load("generate_ids")
+
+    assert parsers.parse_generated_id(body) in body["ids"]
+
+
+def test_another_owners_directory_stays_because_it_can_hold_own_photos() -> None:
+    item = {"id": "a", "name": "Trips", "mimeType": parsers.DIRECTORY_MIME_TYPE, "ownedByMe": False}
+
+    changes = parsers.parse_change_list({"changes": [{"fileId": "a", "file": item}]})
+
+    assert changes == [RemoteDirectory(remote_id="a", parent_id="root", name="Trips")]
 
 
 def test_a_name_cannot_end_its_query_literal() -> None:

@@ -14,84 +14,83 @@ from lightstack.connectors.oauth2 import parse_credentials
 from lightstack.connectors.records import AlbumReference
 from tests.support.service_examples import EXAMPLE_ACCOUNT, load_example
 
-Load = Callable[[str, str], JsonObject]
+LoadExample = Callable[[str, str], JsonObject]
 
 
 @pytest.fixture
-def load(external_fixtures_directory: Path) -> Load:
+def load(external_fixtures_directory: Path) -> LoadExample:
     return partial(load_example, external_fixtures_directory)
 
 
-def test_facebook_renditions_ascend(load: Load) -> None:
+def test_facebook_renditions_ascend(load: LoadExample) -> None:
     photo = facebook.parse_photo_details(load("facebook", "photo"), EXAMPLE_ACCOUNT).photo
 
     widths = [rendition.width for rendition in photo.renditions]
 
     assert widths == sorted(widths)
-    assert photo.large_url == photo.renditions[-1].url
 
 
-def test_facebook_details_hold_the_upload_time_and_album(load: Load) -> None:
+def test_facebook_details_hold_the_upload_time_and_album(load: LoadExample) -> None:
     details = facebook.parse_photo_details(load("facebook", "photo"), EXAMPLE_ACCOUNT)
 
     assert details.photo.added_at == datetime(2021, 5, 20, 19, 17, 41, tzinfo=UTC)
     assert details.albums == [AlbumReference("100000000001", "Example name")]
 
 
-def test_small_facebook_photo_uses_its_largest_image_as_thumbnail(load: Load) -> None:
+def test_small_facebook_photo_uses_its_largest_image_as_thumbnail(load: LoadExample) -> None:
     photo = facebook.parse_photo_details(load("facebook", "photo_backdated"), EXAMPLE_ACCOUNT).photo
 
-    assert (photo.width, photo.thumb_url) == (168, photo.large_url)
+    assert (photo.width, photo.thumb_url) == (168, photo.renditions[-1].url)
 
 
-def test_facebook_page_without_images_still_has_its_cursor(load: Load) -> None:
+def test_facebook_page_without_images_still_has_its_cursor(load: LoadExample) -> None:
     page = facebook.parse_photo_page(load("facebook", "photos_page"), EXAMPLE_ACCOUNT)
 
     assert (page.items, page.next_page_token) == ([], "AFTER_CURSOR")
 
 
-def test_facebook_album_page_lists_every_album(load: Load) -> None:
+def test_facebook_album_page_lists_every_album(load: LoadExample) -> None:
     page = facebook.parse_album_page(load("facebook", "albums_page"), EXAMPLE_ACCOUNT)
 
     assert [album.remote_id[-2:] for album in page.items] == ["18", "19", "20"]
 
 
-def test_facebook_album_without_an_audience_counts_as_private(load: Load) -> None:
+def test_facebook_album_without_an_audience_counts_as_private(load: LoadExample) -> None:
     album = facebook.parse_album(load("facebook", "album"), EXAMPLE_ACCOUNT)
 
     assert (album.count, album.privacy) == (36, "private")
 
 
-def test_long_lived_token_lasts_about_60_days(load: Load) -> None:
+def test_long_lived_token_lasts_about_60_days(load: LoadExample) -> None:
     expires_at = parse_credentials(load("facebook", "long_lived_token")).expires_at
 
     assert expires_at is not None
     assert expires_at - datetime.now(UTC) > timedelta(days=59)
 
 
-def test_changed_password_is_a_revoked_grant(load: Load) -> None:
+def test_changed_password_is_a_revoked_grant(load: LoadExample) -> None:
     assert isinstance(parse_graph_error(load("facebook", "error_190")), TokenRevokedError)
 
 
-def test_instagram_assigned_accounts_give_their_ids(load: Load) -> None:
+def test_instagram_assigned_accounts_give_their_ids(load: LoadExample) -> None:
     body = load("instagram", "assigned_instagram_accounts")
 
     assert instagram.parse_account_ids(body) == ["17841400000000000"]
 
 
-def test_instagram_profile_gives_the_identity(load: Load) -> None:
+def test_instagram_profile_gives_the_identity(load: LoadExample) -> None:
     identity = instagram.parse_identity(load("instagram", "user"), EXAMPLE_ACCOUNT.credentials)
 
     assert (identity.remote_user_id, identity.display_name) == ("100000000048", "Example name")
 
 
-def test_instagram_image_has_no_size(load: Load) -> None:
+def test_instagram_image_has_no_size(load: LoadExample) -> None:
     [photo] = instagram.parse_post(load("instagram", "media_image"), EXAMPLE_ACCOUNT)
 
     assert (photo.caption, photo.width, photo.height) == ("Example caption", None, None)
 
 
-def test_carousel_items_take_the_caption_and_link_of_their_post(load: Load) -> None:
+def test_carousel_items_take_the_caption_and_link_of_their_post(load: LoadExample) -> None:
     post = load("instagram", "media_carousel")
 
     photos = instagram.parse_post(post, EXAMPLE_ACCOUNT)
@@ -102,7 +101,7 @@ def test_carousel_items_take_the_caption_and_link_of_their_post(load: Load) -> N
     }
 
 
-def test_instagram_page_token_is_the_cursor_and_not_the_next_url(load: Load) -> None:
+def test_instagram_page_token_is_the_cursor_and_not_the_next_url(load: LoadExample) -> None:
     page = instagram.parse_photo_page(load("instagram", "media_page"), EXAMPLE_ACCOUNT)
 
     assert (len(page.items), page.next_page_token) == (2, "AFTER_CURSOR")

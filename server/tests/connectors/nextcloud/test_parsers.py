@@ -16,7 +16,7 @@ def examples_directory(external_fixtures_directory: Path) -> Path:
     return external_fixtures_directory / "services" / "examples" / "nextcloud"
 
 
-def test_listing_under_a_path_prefix(examples_directory: Path) -> None:
+def test_paths_omit_the_prefix_of_the_base_url(examples_directory: Path) -> None:
     resources = parse_multistatus((examples_directory / "propfind_folder.xml").read_bytes())
 
     assert [(item.path, item.is_directory, item.etag) for item in resources] == [
@@ -25,7 +25,7 @@ def test_listing_under_a_path_prefix(examples_directory: Path) -> None:
     ]
 
 
-def test_photo_with_metadata(examples_directory: Path) -> None:
+def test_the_photo_example_gives_its_size_and_location(examples_directory: Path) -> None:
     (resource,) = parse_multistatus((examples_directory / "album_photo.xml").read_bytes())
 
     file = parse_file(resource, "https://cloud.example")
@@ -46,7 +46,7 @@ def test_error_body_is_not_an_empty_directory(examples_directory: Path) -> None:
         parse_multistatus((examples_directory / "error_not_found.xml").read_bytes())
 
 
-def test_user_fields(examples_directory: Path) -> None:
+def test_the_user_example_gives_an_identity(examples_directory: Path) -> None:
     """The example is XML; the JSON form that the connector requests has the same names."""
     elements = ElementTree.parse(examples_directory / "ocs_user.xml").findall("data/*")
     user = {element.tag: element.text for element in elements}

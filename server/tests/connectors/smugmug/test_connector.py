@@ -2,13 +2,14 @@ from collections.abc import Callable
 from io import BytesIO
 
 import pytest
+from flask import Flask
 from PIL import Image
 
 from dev.simulators.control import Fault
 from dev.simulators.control_client import ControlClient
 from tests.support.api_client import AccountClient, LinkAccount
 from tests.support.image_files import build_exif, build_image
-from tests.support.upload_client import DEFAULT_CONTENT, UploadClient
+from tests.support.upload_client import DEFAULT_CONTENT, UploadClient, run_all_attempts
 
 PUBLIC_ALBUM_ID = "smugmug:Alb001"
 PRIVATE_ALBUM_ID = "smugmug:Alb003"
@@ -86,6 +87,17 @@ def test_uploads_without_a_destination_share_one_private_album(
         "private",
         2,
     )
+
+
+def test_concurrent_uploads_share_the_new_default_album(
+    app: Flask, uploader: UploadClient, smugmug: ControlClient
+) -> None:
+    smugmug.add_fault(Fault(kind="delay", operation="create_album", delay_seconds=0.5, count=2))
+    tickets = [uploader.submit(build_image(seed=seed)) for seed in (1, 2)]
+
+    run_all_attempts(app)
+
+    assert [uploader.get_ticket(ticket)["state"] for ticket in tickets] == ["done", "done"]
 
 
 def test_camera_time_is_not_shifted(account: AccountClient, uploader: UploadClient) -> None:

@@ -14,16 +14,16 @@ from lightstack.connectors.pcloud.client import raise_for_result
 from lightstack.connectors.storage import RemoteDirectory, RemoteFile
 from tests.support.service_examples import load_example
 
-LoadBody = Callable[[str], JsonObject]
+LoadExample = Callable[[str], JsonObject]
 
 
 @pytest.fixture
-def load_body(external_fixtures_directory: Path) -> LoadBody:
+def load(external_fixtures_directory: Path) -> LoadExample:
     return partial(load_example, external_fixtures_directory, "pcloud")
 
 
-def test_listing(load_body: LoadBody) -> None:
-    entries = parsers.parse_listing(load_body("listfolder"))
+def test_the_listing_example_gives_a_directory_and_a_file(load: LoadExample) -> None:
+    entries = parsers.parse_listing(load("listfolder")).entries
 
     assert [(type(entry), entry.remote_id, entry.name) for entry in entries] == [
         (RemoteDirectory, "230807", "Simple Folder"),
@@ -31,7 +31,7 @@ def test_listing(load_body: LoadBody) -> None:
     ]
 
 
-def test_upload_without_checksums(load_body: LoadBody) -> None:
+def test_the_upload_example_gives_a_file_without_a_hash(load: LoadExample) -> None:
     expected_file = RemoteFile(
         remote_id="1729212",
         directory_id="0",
@@ -40,34 +40,34 @@ def test_upload_without_checksums(load_body: LoadBody) -> None:
         modified_at=datetime(2013, 10, 2, 14, 29, 11, tzinfo=UTC),
     )
 
-    assert parsers.parse_upload(load_body("uploadfile")) == (expected_file, None)
+    assert parsers.parse_upload(load("uploadfile")) == (expected_file, None)
 
 
-def test_created_directory(load_body: LoadBody) -> None:
-    directory = parsers.parse_created_directory(load_body("createfolderifnotexists"))
+def test_the_folder_example_gives_a_directory(load: LoadExample) -> None:
+    directory = parsers.parse_created_directory(load("createfolderifnotexists"))
 
     assert directory == RemoteDirectory(remote_id="230807", parent_id="0", name="New folder")
 
 
-def test_download_link(load_body: LoadBody) -> None:
-    location = parsers.parse_download_location(load_body("getfilelink"))
+def test_the_link_example_gives_a_host_and_path(load: LoadExample) -> None:
+    location = parsers.parse_download_location(load("getfilelink"))
 
     assert location == "c63.pcloud.com/hash/My%20picture.jpg"
 
 
-def test_user(load_body: LoadBody) -> None:
+def test_the_user_example_gives_an_id_with_its_host(load: LoadExample) -> None:
     credentials = Credentials(access_token="token", extra={"hostname": "eapi.pcloud.com"})
 
-    identity = parsers.parse_identity(load_body("userinfo"), credentials)
+    identity = parsers.parse_identity(load("userinfo"), credentials)
 
     assert identity.remote_user_id == "1234@eapi.pcloud.com"
     assert identity.display_name == "user@example.com"
 
 
-def test_token_never_expires(load_body: LoadBody) -> None:
-    assert parse_credentials(load_body("oauth2_token")) == Credentials(access_token="ACCESS_TOKEN")
+def test_the_token_example_never_expires(load: LoadExample) -> None:
+    assert parse_credentials(load("oauth2_token")) == Credentials(access_token="ACCESS_TOKEN")
 
 
-def test_revoked_grant(load_body: LoadBody) -> None:
+def test_the_error_example_is_a_revoked_grant(load: LoadExample) -> None:
     with pytest.raises(TokenRevokedError):
-        raise_for_result(load_body("error_revoked"))
+        raise_for_result(load("error_revoked"))

@@ -10,7 +10,7 @@ from lightstack.connectors import errors
 from lightstack.connectors.directory_scan import ScanCursor
 from lightstack.connectors.pcloud.client import raise_for_result
 from lightstack.connectors.pcloud.parsers import parse_diff
-from lightstack.connectors.storage import CursorExpiredError
+from lightstack.connectors.storage import CursorExpiredError, RemoteFile, RemovedFile
 from tests.support.api_client import LinkAccount, follow_callback, start_sign_in
 from tests.support.upload_client import UploadClient
 
@@ -39,7 +39,7 @@ def test_callback_with_an_unknown_host_is_refused(
 @pytest.mark.parametrize(
     ("result", "expected"),
     [
-        (2003, errors.RequestRejectedError),
+        (2003, errors.AccessDeniedError),
         (2005, errors.NotFoundError),
         (2008, errors.StorageFullError),
         (2041, errors.ServiceUnavailableError),
@@ -48,7 +48,9 @@ def test_callback_with_an_unknown_host_is_refused(
         (5001, errors.ServiceUnavailableError),
     ],
 )
-def test_classifies_result(result: int, expected: type[errors.ConnectorError]) -> None:
+def test_a_result_maps_to_its_connector_error(
+    result: int, expected: type[errors.ConnectorError]
+) -> None:
     with pytest.raises(expected):
         raise_for_result({"result": result})
 
@@ -67,4 +69,23 @@ def test_moved_directory_is_listed_again() -> None:
 
     page = parse_diff({"diffid": 9, "entries": [{"event": "modifyfolder", "metadata": metadata}]})
 
-    assert ScanCursor.parse(str(page.cursor)) == ScanCursor("9", ["7"])
+    cursor = ScanCursor.parse(str(page.cursor))
+    assert (cursor.revision, cursor.pending_directory_ids) == ("9", ["7"])
+
+
+@pytest.mark.parametrize("event", ["createfile", "modifyfile"])
+def test_file_replaced_by_another_is_removed(event: str) -> None:
+    metadata = {
+        "isfolder": False,
+        "fileid": 8,
+        "deletedfileid": 7,
+        "parentfolderid": 0,
+        "name": "coast.jpg",
+        "hash": 1,
+        "modified": "Wed, 02 Oct 2013 14:29:11 +0000",
+    }
+
+    page = parse_diff({"diffid": 9, "entries": [{"event": event, "metadata": metadata}]})
+
+    assert [type(change) for change in page.changes] == [RemovedFile, RemoteFile]
+    assert page.changes[0] == RemovedFile("7")

@@ -1,0 +1,54 @@
+"""Upload sessions in mode `add`, which accepts identical bytes at a path without a write."""
+
+from contextlib import suppress
+
+from lightstack.connectors.dropbox import parsers
+from lightstack.connectors.dropbox.client import DropboxClient
+from lightstack.connectors.dropbox.content_hash import compute_content_hash
+from lightstack.connectors.errors import NameConflictError
+from lightstack.connectors.http import parse_json_object
+from lightstack.connectors.storage import RemoteDirectory, StoredFile
+from lightstack.connectors.transfers import (
+    MEBIBYTE,
+    read_chunks,
+    translate_missing_session,
+    verify_hash,
+)
+from lightstack.connectors.uploading import UploadFile, UploadRequest
+
+CHUNK_SIZE_BYTES = 8 * MEBIBYTE
+
+
+class DropboxUploader:
+    def __init__(self, client: DropboxClient) -> None:
+        self._client = client
+
+    def store_file(self, request: UploadRequest) -> StoredFile:
+        file, directory_path = request.file, (request.destination_id or "").rstrip("/")
+        argument = {
+            "cursor": {"session_id": self._send_chunks(file), "offset": file.size_bytes},
+            "commit": {"path": f"{directory_path}/{file.name}", "mode": "add", "autorename": False},
+        }
+        entry = parse_json_object(self._client.upload("files/upload_session/finish", argument, b""))
+        is_verified = verify_hash(entry.get("content_hash"), compute_content_hash(file.path))
+        return StoredFile(file=parsers.parse_file(entry), is_verified=is_verified)
+
+    def create_directory(self, name: str) -> RemoteDirectory:
+        with suppress(NameConflictError):
+            self._client.call("files/create_folder_v2", {"path": f"/{name}"})
+        entry = parse_json_object(self._client.call("files/get_metadata", {"path": f"/{name}"}))
+        if entry.get(".tag") != "folder":
+            raise NameConflictError(detail="A file has the directory's name")
+        return parsers.parse_directory(entry)
+
+    @translate_missing_session()
+    def _send_chunks(self, file: UploadFile) -> str:
+        """Return the id of an upload session that holds the whole file."""
+        chunks = read_chunks(file.path, CHUNK_SIZE_BYTES)
+        _, first_chunk = next(chunks)
+        response = self._client.upload("files/upload_session/start", {}, first_chunk)
+        session_id = parsers.parse_session_id(parse_json_object(response))
+        for offset, chunk in chunks:
+            cursor = {"session_id": session_id, "offset": offset}
+            self._client.upload("files/upload_session/append_v2", {"cursor": cursor}, chunk)
+        return session_id

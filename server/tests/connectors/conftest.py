@@ -1,0 +1,3 @@
+from tests.support.libraries import open_library
+
+__all__ = ["open_library"]
