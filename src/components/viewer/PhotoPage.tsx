@@ -11,7 +11,7 @@ import { getPageZoom, type ZoomValues } from '../../hooks/viewer/useZoom';
 import type { Photo } from '../../types/api';
 import { getDismissProgress, getDismissScale } from '../../utils/dragGeometry';
 import { clampValue, fitSize, type ZoomLayout } from '../../utils/zoomGeometry';
-import { PhotoImage } from '../photos/PhotoImage';
+import { CachedPhotoImage } from '../photos/PhotoImage';
 import { RemoteImage } from '../photos/RemoteImage';
 
 /** The part of the viewport that stays visible above the info sheet. */
@@ -21,7 +21,7 @@ type PhotoPageProps = {
   photo: Photo;
   index: number;
   layout: ZoomLayout;
-  /** The height of the photo's tile in the grid, whose rendition is therefore cached. */
+  /** The height of the first image of a photo that no screen has shown yet. */
   thumbnailHeight: number;
   position: SharedValue<number>;
   dragY: SharedValue<number>;
@@ -37,7 +37,7 @@ export function PhotoPage(props: PhotoPageProps) {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { overflow: 'hidden' }, pageStyle]}>
       <Animated.View testID={`viewer-page-${props.index}`} style={[{ flex: 1 }, photoStyle]}>
-        <PhotoImage
+        <CachedPhotoImage
           photo={photo}
           width={(thumbnailHeight * layout.content.width) / layout.content.height}
           height={thumbnailHeight}
