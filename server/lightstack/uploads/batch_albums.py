@@ -8,8 +8,9 @@ from sqlalchemy.orm import Session
 
 from lightstack.connectors.errors import NotFoundError
 from lightstack.connectors.uploading import AlbumEditor, DestinationCreator
+from lightstack.transactions import begin_transaction
 from lightstack.uploads.attempt import Attempt
-from lightstack.uploads.models import BatchAlbum, Upload, begin_transaction
+from lightstack.uploads.models import BatchAlbum, Upload
 
 
 class AlbumPendingError(Exception):

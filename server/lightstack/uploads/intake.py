@@ -13,8 +13,9 @@ from lightstack.accounts.snapshot import AccountSnapshot
 from lightstack.connectors.errors import RateLimitedError
 from lightstack.errors import ApiError, UnauthorizedError
 from lightstack.runtime import get_settings
+from lightstack.transactions import begin_transaction
 from lightstack.uploads.form_conversion import build_submission
-from lightstack.uploads.models import Upload, begin_transaction
+from lightstack.uploads.models import Upload
 from lightstack.uploads.schemas import UploadForm
 from lightstack.uploads.submission import Submission
 from lightstack.uploads.tickets import lock_upload

@@ -13,7 +13,8 @@ from sqlalchemy.exc import SQLAlchemyError
 from lightstack.accounts.models import LinkedAccount
 from lightstack.extensions import db
 from lightstack.runtime import get_settings
-from lightstack.uploads.models import RELEASED_COLUMNS, Upload, UploadState, begin_transaction
+from lightstack.transactions import begin_transaction
+from lightstack.uploads.models import RELEASED_COLUMNS, Upload, UploadState
 
 RENEWALS_PER_LEASE = 6
 

@@ -1,15 +1,12 @@
 import uuid
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 from typing import Literal
 
 from sqlalchemy import BigInteger, ForeignKey, Index, Text, UniqueConstraint, func, text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column
 
 from lightstack.database import Base
-from lightstack.extensions import db
 
 UploadState = Literal["processing", "done", "failed", "cancelled"]
 
@@ -76,10 +73,3 @@ class BatchAlbum(Base):
 
 # The column values of an upload that has left `processing`.
 RELEASED_COLUMNS = dict.fromkeys(["submission", "staged_name", "lease_token", "lease_expires_at"])
-
-
-@contextmanager
-def begin_transaction() -> Iterator[Session]:
-    """Commit and return the connection on exit, so that none is held during a service call."""
-    with Session(db.engine, expire_on_commit=False) as session, session.begin():
-        yield session

@@ -7,9 +7,10 @@ from sqlalchemy import func, or_, select, update
 
 from lightstack import staging
 from lightstack.runtime import get_settings
+from lightstack.transactions import begin_transaction
 from lightstack.uploads import processing
 from lightstack.uploads.lease import build_due_condition, get_lease_duration
-from lightstack.uploads.models import Upload, begin_transaction
+from lightstack.uploads.models import Upload
 
 logger = structlog.get_logger()
 

@@ -11,7 +11,8 @@ from lightstack.connectors.errors import NotFoundError
 from lightstack.connectors.ids import format_id
 from lightstack.runtime import get_settings
 from lightstack.staging import remove_staged_file
-from lightstack.uploads.models import RELEASED_COLUMNS, Upload, UploadState, begin_transaction
+from lightstack.transactions import begin_transaction
+from lightstack.uploads.models import RELEASED_COLUMNS, Upload, UploadState
 
 LATE_CANCEL_NOTICE = "This photo had already been uploaded when you cancelled."
 UNKNOWN_OUTCOME_NOTICE = "This photo may have been uploaded before you cancelled."

@@ -11,8 +11,9 @@ from flask import Flask
 from sqlalchemy import func, select, update
 from werkzeug.test import TestResponse
 
+from lightstack.transactions import begin_transaction
 from lightstack.uploads.lease import build_due_condition
-from lightstack.uploads.models import Upload, begin_transaction
+from lightstack.uploads.models import Upload
 from lightstack.uploads.processing import MAX_ATTEMPT_COUNT, process_upload
 from tests.support.api_client import AccountClient, read_json
 from tests.support.image_files import build_image
