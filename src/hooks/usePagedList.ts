@@ -9,7 +9,7 @@ import { useCallback, useEffect } from 'react';
 import type { z } from 'zod';
 
 import { useServices } from '../context/ServicesContext';
-import { createTransportError, getErrorMessage } from '../services/api/apiError';
+import { createTransportError, getErrorMessage, isNotFoundError } from '../services/api/apiError';
 import {
   FIRST_PAGE_TOKEN,
   getMergedItems,
@@ -36,6 +36,8 @@ export type PagedList<Item> = {
   /** Does nothing at the end of the list or while a page loads. */
   loadNextPage: () => void;
   isRefreshing: boolean;
+  /** Set when `items` may be out of date, because their automatic refresh failed. */
+  refreshError: unknown;
   /** Replaces the list with a fresh first page. A failure keeps the list and shows a toast. */
   refresh: () => void;
 };
@@ -82,7 +84,9 @@ export function usePagedList<Item extends { id: string }>({
   });
   const refresh = useFirstPageRefresh(queryKey, fetchValidPage);
 
-  const { data, hasNextPage, fetchNextPage, refetch, isFetching } = query;
+  const { hasNextPage, fetchNextPage, refetch, isFetching, isRefetchError } = query;
+  // A stored page can outlive its album or group.
+  const data = isRefetchError && isNotFoundError(query.error) ? undefined : query.data;
   const items = getMergedItems(data?.pages ?? NO_PAGES);
   const nextPageError = query.isFetchNextPageError && !isFetching ? query.error : null;
   const loadNextPage = useCallback(() => {
@@ -106,6 +110,7 @@ export function usePagedList<Item extends { id: string }>({
     nextPageError,
     loadNextPage,
     isRefreshing: refresh.isPending,
+    refreshError: isRefetchError && !isFetching ? query.error : null,
     refresh: () => refresh.mutate(),
   };
 }

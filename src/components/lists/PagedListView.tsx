@@ -5,6 +5,7 @@ import { RefreshControl, View } from 'react-native';
 import type { PagedList } from '../../hooks/usePagedList';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import { getErrorMessage } from '../../services/api/apiError';
+import { RefreshErrorBanner } from '../offline/RefreshErrorBanner';
 import { Button } from '../ui/Button';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Spinner } from '../ui/Spinner';
@@ -56,7 +57,12 @@ export function PagedListView<Row>({
     <FlashList
       data={rows}
       CellRendererComponent={ListCell}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          <RefreshErrorBanner error={list.refreshError} onRetry={list.retry} />
+        </>
+      }
       ListFooterComponent={<PagedListFooter list={list} />}
       onEndReached={list.nextPageError ? undefined : list.loadNextPage}
       onEndReachedThreshold={PREFETCH_DISTANCE_SCREENS}
