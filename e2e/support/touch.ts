@@ -26,23 +26,37 @@ function offsetPoint(point: Point, x: number, y: number): Point {
   return { x: point.x + x, y: point.y + y };
 }
 
-/** Moves one finger per stroke through the DevTools protocol; Playwright itself can only tap. */
+/**
+ * Moves one finger per stroke through the DevTools protocol; Playwright itself can only tap. Each
+ * event carries its intended time, so a gesture's velocity does not depend on the machine's load.
+ */
 async function performStrokes(page: Page, strokes: Stroke[], options: GestureOptions = {}) {
   const { holdMs = 0, stepCount = DEFAULT_STEP_COUNT } = options;
   const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type: 'touchStart' | 'touchMove', fraction: number) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: strokes.map((stroke, id) => ({ id, ...interpolateStroke(stroke, fraction) })),
-    });
+  const startTimeMs = Date.now();
+  const getTimestamp = (elapsedMs: number) => (startTimeMs + elapsedMs) / 1000;
+  const getTouchPoints = (fraction: number) =>
+    strokes.map((stroke, id) => ({ id, ...interpolateStroke(stroke, fraction) }));
 
-  await dispatchTouch('touchStart', 0);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: getTouchPoints(0),
+    timestamp: getTimestamp(0),
+  });
   await page.waitForTimeout(holdMs);
   for (let step = 1; step <= stepCount; step += 1) {
-    await dispatchTouch('touchMove', step / stepCount);
     await page.waitForTimeout(FRAME_INTERVAL_MS);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(step / stepCount),
+      timestamp: getTimestamp(holdMs + step * FRAME_INTERVAL_MS),
+    });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: getTimestamp(holdMs + stepCount * FRAME_INTERVAL_MS),
+  });
   await session.detach();
 }
 
