@@ -18,7 +18,7 @@ const LAYER_ZONES = [
 const BOUNDARY_ZONES = [
   {
     target: ['src', 'App.tsx', 'index.ts'],
-    from: ['dev', 'e2e', 'scripts'],
+    from: ['benchmarks', 'dev', 'e2e', 'scripts', 'tests'],
     message: 'The shipped app must build without the development tooling.',
   },
   {
@@ -61,7 +61,6 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
-    ignores: TEST_FILES,
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...LAYER_ZONES, ...BOUNDARY_ZONES] }],
       'no-console': ['error', { allow: ['warn', 'error'] }],
@@ -76,7 +75,6 @@ module.exports = defineConfig([
   },
   {
     files: ['src/services/**/*.ts'],
-    ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', 'react', 'react-native'] },
   },
   { files: TEST_FILES, rules: { 'max-lines-per-function': 'off' } },

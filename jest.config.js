@@ -1,5 +1,3 @@
-const TEST_ROOTS = ['<rootDir>/src', '<rootDir>/dev'];
-
 /** Packages that publish ES modules, Flow or JSX and therefore need Babel. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -17,7 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: TEST_ROOTS,
+  roots: ['<rootDir>/tests'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -6,7 +6,7 @@ const PLATFORMS = ['ios', 'android'];
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BUNDLE_MEGABYTES = 6.4;
 const ENTRY_POINT_SOURCE = '/index.ts';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|scripts|benchmarks)\/|^\/src\/.*\.test\.tsx?$/;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(benchmarks|dev|e2e|scripts|tests)\//;
 
 /** Returns the path of every module in the bundle, with a leading slash for the repository root. */
 function readSources(bundlePath: string): string[] {
