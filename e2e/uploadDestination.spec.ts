@@ -20,7 +20,7 @@ test('a batch goes into one new folder', async ({ page, getSimulator }) => {
 
   await expect.poll(() => dropbox.listUploads()).toHaveLength(2);
   await expect(getButton(page, /Open Uploads$/)).toBeHidden();
-  await openLibrary(page, 'Studio');
+  await openLibrary(page, 'Studio', 'Dropbox');
   await page.getByRole('tab', { name: 'Albums' }).click();
   await expect(getButton(page, /Lisbon trip, 2 photos/)).toHaveCount(1);
 });
