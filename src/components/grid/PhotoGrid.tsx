@@ -19,6 +19,9 @@ import { Text } from '../ui/Text';
 import { GridSkeleton } from './GridSkeleton';
 import { PhotoTile } from './PhotoTile';
 
+/** Rows this far off screen are mounted, so that their images load before they scroll in. */
+const DRAW_DISTANCE = 600;
+
 type PhotoGridProps = {
   /** Memoise it: a new object re-renders every visible tile. */
   source: RemotePhotoSource | RecentPhotoSource;
@@ -64,6 +67,7 @@ export function PhotoGrid({ source, empty, header }: PhotoGridProps) {
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowKind}
+        drawDistance={DRAW_DISTANCE}
         skeleton={<GridSkeleton rowHeight={targetHeight} />}
         empty={empty}
         header={header}

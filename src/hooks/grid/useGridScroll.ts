@@ -7,6 +7,7 @@ import { findRowIndex, listPhotoIds, type GridRow } from '../../utils/gridRows';
 export function useGridScroll(rows: GridRow[], rowWidth: number) {
   const listRef = useRef<FlashListRef<GridRow>>(null);
   const anchorPhotoId = useRef<string | undefined>(undefined);
+  const isRestoringAnchor = useRef(false);
 
   function listVisiblePhotoIds(): string[] {
     if (!listRef.current) return [];
@@ -14,18 +15,19 @@ export function useGridScroll(rows: GridRow[], rowWidth: number) {
     return rows.slice(startIndex, endIndex + 1).flatMap(listPhotoIds);
   }
 
-  function scrollToPhoto(photoId: string, viewPosition: number): void {
+  async function scrollToPhoto(photoId: string, viewPosition: number): Promise<void> {
     const index = findRowIndex(rows, photoId);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition });
+    if (index >= 0) await listRef.current?.scrollToIndex({ index, viewPosition });
   }
 
   /** Centres a photo that is off screen. */
   function revealPhoto(photoId: string): void {
-    if (!listVisiblePhotoIds().includes(photoId)) scrollToPhoto(photoId, 0.5);
+    if (!listVisiblePhotoIds().includes(photoId)) void scrollToPhoto(photoId, 0.5);
   }
 
   /** Call it before `rowWidth` changes, to choose the photo that stays on screen. */
   function recordAnchor(): void {
+    if (isRestoringAnchor.current) return;
     const list = listRef.current;
     const isPastHeader = list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset();
     const photoIds = isPastHeader ? listVisiblePhotoIds() : [];
@@ -33,10 +35,21 @@ export function useGridScroll(rows: GridRow[], rowWidth: number) {
     anchorPhotoId.current = photoIds.find((id) => id === anchorPhotoId.current) ?? photoIds[0];
   }
 
-  const restoreAnchor = useEffectEvent(() => {
-    if (anchorPhotoId.current) scrollToPhoto(anchorPhotoId.current, 0);
+  const restoreAnchor = useEffectEvent(async (signal: AbortSignal) => {
+    const photoId = anchorPhotoId.current;
+    if (!photoId) return;
+    isRestoringAnchor.current = true;
+    // The first scroll uses the old row heights, and makes the list measure the new ones.
+    await scrollToPhoto(photoId, 0);
+    if (signal.aborted) return;
+    await scrollToPhoto(photoId, 0);
+    if (!signal.aborted) isRestoringAnchor.current = false;
   });
-  useEffect(() => restoreAnchor(), [rowWidth]);
+  useEffect(() => {
+    const controller = new AbortController();
+    void restoreAnchor(controller.signal);
+    return () => controller.abort();
+  }, [rowWidth]);
 
   return { listRef, revealPhoto, recordAnchor };
 }
