@@ -39,7 +39,8 @@ test('queue', async ({ page, network }) => {
 
   await restoreSpeed();
   await network.disconnect();
-  await expect(page.getByText('Waiting for a connection').first()).toBeVisible();
+  const status = page.getByText('Waiting for a connection').filter({ visible: true });
+  await expect(status.first()).toBeVisible();
   await captureScreen(page, 'uploads-offline');
 });
 

@@ -22,7 +22,7 @@ export function WifiOnlySwitch() {
           accessibilityLabel={LABEL}
           value={isWifiOnly}
           onValueChange={(value) => updateSettings({ isWifiOnly: value })}
-          trackColor={{ true: colors.button }}
+          trackColor={{ true: colors.button, false: colors.secondary }}
           thumbColor={colors.white}
         />
       }

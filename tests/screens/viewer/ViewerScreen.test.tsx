@@ -102,6 +102,7 @@ test('with the info sheet open, Android’s back button does not leave the viewe
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await pressButton('Info');
+  await waitFor(() => expect(addListener).toHaveBeenCalled());
 
   const [, onBackPress] = addListener.mock.lastCall ?? [];
 
