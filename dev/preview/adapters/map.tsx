@@ -38,6 +38,10 @@ function SchematicMapView({ pin, radiusKm, onPinChange }: MapViewProps) {
       onResponderMove={dropPin}
     >
       <StreetPlan />
+      <View
+        pointerEvents="none"
+        className="absolute -inset-x-4 top-[55%] h-7 -rotate-6 bg-[#7DBBDD] opacity-60"
+      />
       {pin && (
         <Pin
           x={size.width / 2 + (pin.lon - center.lon) * pixelsPerDegree}
@@ -58,7 +62,6 @@ function StreetPlan() {
           <View className="absolute inset-x-0 h-[3px] bg-background" style={{ top: offset }} />
         </View>
       ))}
-      <View className="absolute inset-x-0 top-[58%] h-8 bg-[#7DBBDD] opacity-60" />
     </View>
   );
 }
@@ -66,10 +69,12 @@ function StreetPlan() {
 function Pin({ x, y, radius }: { x: number; y: number; radius: number }) {
   return (
     <View pointerEvents="none" className="absolute" style={{ left: x, top: y }}>
-      <View
-        className="absolute rounded-full border border-accent bg-accent/10"
-        style={{ left: -radius, top: -radius, width: radius * 2, height: radius * 2 }}
-      />
+      {radius > 0 && (
+        <View
+          className="absolute rounded-full border border-accent bg-accent/10"
+          style={{ left: -radius, top: -radius, width: radius * 2, height: radius * 2 }}
+        />
+      )}
       <View className="absolute" style={{ left: -PIN_SIZE / 2, top: -PIN_SIZE }}>
         <Icon name="location" size={PIN_SIZE} color="accent" />
       </View>
