@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
-const DEFAULT_BASE_PORT = 5060;
+const DEFAULT_BASE_PORT = 5070;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
