@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
+/** Chromium refuses to connect to some ports, such as 5060 and 5061. */
 const DEFAULT_BASE_PORT = 5070;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
