@@ -10,7 +10,12 @@ LARGE_PHOTO = build_image() + bytes(21 * 1024 * 1024)
 
 @pytest.mark.parametrize(
     ("service", "operation"),
-    [("box", "upload_chunk"), ("google_drive", "upload"), ("onedrive", "upload")],
+    [
+        ("box", "upload_chunk"),
+        ("google_drive", "upload"),
+        ("nextcloud", "upload_chunk"),
+        ("onedrive", "upload"),
+    ],
 )
 def test_a_missing_session_is_started_again(
     open_library: OpenLibrary, service: str, operation: str

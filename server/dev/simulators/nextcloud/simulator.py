@@ -1,11 +1,13 @@
 """Nextcloud's OAuth 2, OCS, preview and WebDAV endpoints."""
 
-from urllib.parse import quote, urlsplit
+from typing import IO
+from urllib.parse import quote, unquote, urlsplit
 
 from flask import Response, abort, g, jsonify, request, send_file
 
 from dev.simulators.base import SimulatorContext
 from dev.simulators.logins import Login
+from dev.simulators.nextcloud.chunk_store import ChunkStore
 from dev.simulators.nextcloud.dav_xml import build_dav_error, build_multistatus, format_etag
 from dev.simulators.oauth2 import AccessTokenError, GrantError, OAuth2Policy, get_bearer_token
 from dev.simulators.storage.base import StorageSimulator
@@ -15,6 +17,7 @@ from dev.simulators.storage.file_tree import Node
 SESSION_COOKIE = "oc_session"
 ROOT_RULE = "/remote.php/dav/files/<user_id>/"
 PATH_RULE = f"{ROOT_RULE}<path:path>"
+SESSION_RULE = "/remote.php/dav/uploads/<user_id>/<session_id>"
 PREVIEW_EDGES = (64, 256, 1024, 4096)
 _GRANT_ERRORS = {"invalid_grant": "invalid_request", "unsupported_grant_type": "invalid_grant"}
 
@@ -22,6 +25,7 @@ _GRANT_ERRORS = {"invalid_grant": "invalid_request", "unsupported_grant_type": "
 class NextcloudSimulator(StorageSimulator):
     def __init__(self, context: SimulatorContext) -> None:
         super().__init__(context, OAuth2Policy(service_name="Nextcloud", refresh="single_use"))
+        self._chunk_store = ChunkStore()
         self.add_oauth2_routes(
             "/index.php/apps/oauth2/authorize", "/index.php/apps/oauth2/api/v1/token"
         )
@@ -34,6 +38,10 @@ class NextcloudSimulator(StorageSimulator):
             ("MKCOL", PATH_RULE, "create_directory", self.create_directory),
             ("GET", PATH_RULE, "download", self.get_file),
             ("PUT", PATH_RULE, "upload", self.put_file),
+            ("MKCOL", SESSION_RULE, "upload_start", self.create_session),
+            ("PUT", f"{SESSION_RULE}/<int:number>", "upload_chunk", self.put_chunk),
+            ("MOVE", f"{SESSION_RULE}/.file", "upload_commit", self.assemble_chunks),
+            ("DELETE", SESSION_RULE, "upload_abort", self.delete_session),
         ):
             self.add_route(method, rule, operation, view)
         self.blueprint.register_error_handler(AccessTokenError, _build_unauthorized_response)
@@ -89,19 +97,55 @@ class NextcloudSimulator(StorageSimulator):
         return send_file(get_content_path(node), mimetype=get_mime_type(node))
 
     def put_file(self, user_id: str, path: str) -> Response:
+        may_overwrite = request.headers.get("If-None-Match") != "*"
+        return self._write_file(user_id, path, request.stream, may_overwrite)
+
+    def create_session(self, user_id: str, session_id: str) -> Response:
+        self._parse_destination(user_id)
+        self._chunk_store.create_session(f"{user_id}/{session_id}")
+        return Response(status=201)
+
+    def put_chunk(self, user_id: str, session_id: str, number: int) -> Response:
+        self._parse_destination(user_id)
+        self._chunk_store.add_chunk(f"{user_id}/{session_id}", number)
+        return Response(status=201)
+
+    def assemble_chunks(self, user_id: str, session_id: str) -> Response:
+        path = self._parse_destination(user_id)
+        content = self._chunk_store.join_chunks(f"{user_id}/{session_id}")
+        response = self._write_file(user_id, path, content, request.headers.get("Overwrite") != "F")
+        self._chunk_store.delete_session(f"{user_id}/{session_id}")
+        return response
+
+    def delete_session(self, user_id: str, session_id: str) -> Response:
+        self._require_node(user_id, "")
+        self._chunk_store.delete_session(f"{user_id}/{session_id}")
+        return Response(status=204)
+
+    def _parse_destination(self, user_id: str) -> str:
+        """Return the file path in the `Destination` header, which a chunked upload requires."""
+        self._require_node(user_id, "")
+        _, separator, path = unquote(request.headers.get("Destination", "")).partition(
+            f"/remote.php/dav/files/{user_id}/"
+        )
+        return path if separator else abort(build_dav_error(400, "BadRequest", "No Destination"))
+
+    def _write_file(
+        self, user_id: str, path: str, content: IO[bytes], may_overwrite: bool
+    ) -> Response:
         directory_path, _, name = path.rpartition("/")
         directory = self._require_node(user_id, directory_path)
         if self.is_quota_full():
-            return build_dav_error(507, "InsufficientStorage", "Insufficient space")
+            abort(build_dav_error(507, "InsufficientStorage", "Insufficient space"))
         with self.tree.lock:
             existing = self.tree.find_child(directory, name)
-            if existing and request.headers.get("If-None-Match") == "*":
-                return build_dav_error(412, "PreconditionFailed", "The resource already exists")
+            if existing and not may_overwrite:
+                abort(build_dav_error(412, "PreconditionFailed", "The resource already exists"))
             if existing:
-                content_path = self.save_content(directory, name, request.stream)
+                content_path = self.save_content(directory, name, content)
                 node = self.tree.replace_content(existing, content_path)
             else:
-                node = self.store_file(directory, name, request.stream)
+                node = self.store_file(directory, name, content)
         headers = {"OC-FileId": f"{node.id:08}ocsimulator", "OC-Etag": format_etag(self.tree, node)}
         if request.headers.get("X-Hash") == "sha256":
             headers["X-Hash-SHA256"] = get_hex_digest(node, "sha256")

@@ -1,5 +1,6 @@
 """Nextcloud's WebDAV, OCS and preview requests, and what their statuses mean."""
 
+import posixpath
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import NoReturn
@@ -20,6 +21,7 @@ from lightstack.connectors.errors import (
 )
 from lightstack.connectors.http import raise_for_outage
 from lightstack.connectors.identity import Credentials, RemoteAccount
+from lightstack.connectors.nextcloud.chunked_upload import CHUNK_SIZE_BYTES, ChunkedUpload
 from lightstack.connectors.nextcloud.parsers import Resource, parse_multistatus
 from lightstack.connectors.uploading import UPLOAD_TIMEOUT, UploadFile
 
@@ -54,7 +56,9 @@ class NextcloudClient:
     def __init__(self, http_client: httpx2.Client, base_url: str, account: RemoteAccount) -> None:
         self._client = BearerClient(http_client, account.credentials, raise_for_error)
         self._base_url = base_url
-        self._user_id = account.remote_user_id
+        user_id = quote(account.remote_user_id, safe="")
+        self._files_url = f"{base_url}/remote.php/dav/files/{user_id}"
+        self._uploads_url = f"{base_url}/remote.php/dav/uploads/{user_id}"
 
     def get_resource(self, path: str) -> Resource:
         return self._find_properties(path, depth=0)[0]
@@ -78,16 +82,21 @@ class NextcloudClient:
 
     def create_file(self, path: str, file: UploadFile) -> str | None:
         """Return the stored content's SHA-256, if the server reports it."""
+        file_url = self._format_url(path)
+        if file.size_bytes > CHUNK_SIZE_BYTES:
+            # A 404 inside the session would not tell a missing directory from an expired session.
+            self.get_resource(posixpath.dirname(path))
+            response = ChunkedUpload(self._client, self._uploads_url, file_url, file).send_file()
+        else:
+            response = self._put_file(file_url, file)
+        return response.headers.get("X-Hash-SHA256", "").lower() or None
+
+    def _put_file(self, file_url: str, file: UploadFile) -> httpx2.Response:
         # PUT overwrites without If-None-Match.
         headers = {"If-None-Match": "*", "X-Hash": "sha256", "Content-Length": str(file.size_bytes)}
-        response = self._client.send(
-            "PUT",
-            self._format_url(path),
-            headers=headers,
-            content=file.iter_chunks(),
-            timeout=UPLOAD_TIMEOUT,
+        return self._client.send(
+            "PUT", file_url, headers=headers, content=file.iter_chunks(), timeout=UPLOAD_TIMEOUT
         )
-        return response.headers.get("X-Hash-SHA256", "").lower() or None
 
     def _find_properties(self, path: str, depth: int) -> list[Resource]:
         response = self._client.send(
@@ -101,8 +110,7 @@ class NextcloudClient:
     def _format_url(self, path: str) -> str:
         if not path.startswith("/") or ".." in path.split("/"):
             raise NotFoundError(detail="path must be absolute and have no '..' segment")
-        user_id = quote(self._user_id, safe="")
-        return f"{self._base_url}/remote.php/dav/files/{user_id}{quote(path)}"
+        return f"{self._files_url}{quote(path)}"
 
 
 def call_ocs(
