@@ -16,5 +16,8 @@ export type PhotoEditResult = Schemas['PhotoEditResult'];
 export type PhotoPage = Schemas['PhotoPage'];
 export type Service = Schemas['Service'];
 
-export type Privacy = Photo['privacy'];
+/** The levels that a user can choose. */
+export type Privacy = NonNullable<PhotoEdit['privacy']>;
+/** Adds `unlisted`, which a service can report but no request can set. */
+export type ReportedPrivacy = Photo['privacy'];
 export type ServiceId = Service['service'];

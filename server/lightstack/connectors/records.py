@@ -6,6 +6,8 @@ from datetime import datetime
 from typing import Generic, Literal, TypeVar
 
 Privacy = Literal["public", "friends", "family", "friendsFamily", "private"]
+# A service can report `unlisted`, which anyone with the link can open. No request can set it.
+ReportedPrivacy = Literal[Privacy, "unlisted"]
 ItemT = TypeVar("ItemT")
 
 MAX_RENDITION_EDGE_PIXELS = 2048
@@ -37,7 +39,7 @@ class Photo:
     title: str
     thumb_url: str
     large_url: str
-    privacy: Privacy
+    privacy: ReportedPrivacy
     caption: str = ""
     tags: Sequence[str] = ()
     renditions: Sequence[Rendition] = ()
@@ -103,7 +105,7 @@ class Album:
     count: int | None = None
     cover_url: str | None = None
     link: str | None = None
-    privacy: Privacy | None = None
+    privacy: ReportedPrivacy | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

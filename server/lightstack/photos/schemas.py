@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import fields
 
 from lightstack.connectors.capabilities import Service
-from lightstack.connectors.records import Privacy
+from lightstack.connectors.records import ReportedPrivacy
 from lightstack.schemas import CamelCaseSchema, create_choice_field
 
 
@@ -59,7 +59,7 @@ class PhotoSchema(CamelCaseSchema):
     added_at = fields.DateTime(required=True, allow_none=True)
     lat = fields.Float(required=True, allow_none=True)
     lon = fields.Float(required=True, allow_none=True)
-    privacy = create_choice_field(Privacy, required=True)
+    privacy = create_choice_field(ReportedPrivacy, required=True)
     is_own = fields.Boolean(required=True)
     link = _create_nullable_string()
 
@@ -125,7 +125,7 @@ class AlbumSchema(CamelCaseSchema):
     owner_id = fields.String(required=True)
     owner_name = fields.String(required=True)
     link = _create_nullable_string()
-    privacy = create_choice_field(Privacy, required=True, allow_none=True)
+    privacy = create_choice_field(ReportedPrivacy, required=True, allow_none=True)
 
 
 class GroupSchema(CamelCaseSchema):

@@ -48,6 +48,7 @@ def test_bad_parameter_is_named(client: FlaskClient, path: str, field_name: str)
         ("tags", ["x" * 65]),
         ("tags", [str(number) for number in range(76)]),
         ("privacy", "secret"),
+        ("privacy", "unlisted"),
         ("location", {"lat": 91, "lon": 0}),
         ("location", {"lat": 0}),
         ("newAlbumTitles", [""]),

@@ -74,6 +74,7 @@ def test_interrupted_body_leaves_no_file(owner: AccountClient, settings: Setting
         ("lon", 181),
         ("lon", "nan"),
         ("privacy", "secret"),
+        ("privacy", "unlisted"),
         ("locationMode", "guess"),
         ("takenAt", "2024-05-01T10:00:00+02:00"),
         ("albumIds", ["dropbox:1"]),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAllAlbums } from '../../hooks/library/useCompleteLists';
 import type { Destination } from '../../services/composer/buildStagingItem';
 import { MAX_TITLE_LENGTH } from '../../services/photos/metadataSchema';
+import type { ReportedPrivacy } from '../../types/api';
 import { getDisplayTitle } from '../../utils/titles';
 import { AlbumRow } from '../metadata/AlbumRow';
 import { Thumbnail } from '../photos/Thumbnail';
@@ -28,6 +29,11 @@ const KINDS = {
   },
 } as const;
 
+const OPEN_ALBUM_VIEWERS: Partial<Record<ReportedPrivacy, string>> = {
+  public: 'everyone',
+  unlisted: 'anyone with its link',
+};
+
 type DestinationFieldProps = {
   accountId: string;
   kind: keyof typeof KINDS;
@@ -45,6 +51,8 @@ export function DestinationField(props: DestinationFieldProps) {
   const { kind, value, onChange } = props;
   const [isOpen, setIsOpen] = useState(false);
   const { title, icon } = KINDS[kind];
+  const privacy = value.kind === 'existing' ? value.album.privacy : null;
+  const viewers = privacy && OPEN_ALBUM_VIEWERS[privacy];
 
   function chooseDestination(destination: Destination): void {
     onChange(destination);
@@ -60,10 +68,10 @@ export function DestinationField(props: DestinationFieldProps) {
         onPress={() => setIsOpen(true)}
         hasDivider
       />
-      {value.kind === 'existing' && value.album.privacy === 'public' && (
+      {viewers && (
         <Banner
           icon="eye-outline"
-          message={`This ${title.toLowerCase()} is public, so everyone can see what you add to it.`}
+          message={`This ${title.toLowerCase()} is ${privacy}, so ${viewers} can see what you add to it.`}
           className="mt-2.5"
         />
       )}

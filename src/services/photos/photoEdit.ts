@@ -3,7 +3,8 @@ import type { LocationChoice, Metadata } from './metadataSchema';
 import { areTagsEqual } from './tags';
 
 export function getPhotoMetadata(photo: PhotoDetails): Metadata {
-  const { title, caption, tags, privacy, albums, groups, lat, lon } = photo;
+  const { title, caption, tags, albums, groups, lat, lon } = photo;
+  const privacy = photo.privacy === 'unlisted' ? null : photo.privacy;
   const location: LocationChoice =
     lat === null || lon === null ? { mode: 'none' } : { mode: 'manual', lat, lon };
   return { title, caption, tags, privacy, albums, newAlbumTitles: [], groups, location };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Album, Photo, PhotoDetails } from '../../types/api';
-import { privacySchema, serviceIdSchema } from '../storage/apiEnums';
+import { reportedPrivacySchema, serviceIdSchema } from '../storage/apiEnums';
 
 const identityShape = {
   id: z.string(),
@@ -29,7 +29,7 @@ export const photoSchema = z.object({
   addedAt: z.string().nullable(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
-  privacy: privacySchema,
+  privacy: reportedPrivacySchema,
   isOwn: z.boolean(),
 }) satisfies z.ZodType<Photo>;
 
@@ -56,5 +56,5 @@ export const albumSchema = z.object({
   ...identityShape,
   count: z.number().nullable(),
   coverUrl: z.string().nullable(),
-  privacy: privacySchema.nullable(),
+  privacy: reportedPrivacySchema.nullable(),
 }) satisfies z.ZodType<Album>;

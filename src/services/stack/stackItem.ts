@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Account, Album, Photo } from '../../types/api';
 import { isSameIdentity } from '../accounts/identity';
-import { privacySchema, serviceIdSchema } from '../storage/apiEnums';
+import { reportedPrivacySchema, serviceIdSchema } from '../storage/apiEnums';
 
 const commonSchema = z.object({
   /** The API's id, which is made of `service` and `remoteId`. */
@@ -25,7 +25,7 @@ const commonSchema = z.object({
 export const stackItemSchema = z.discriminatedUnion('kind', [
   commonSchema.extend({
     kind: z.literal('photo'),
-    privacy: privacySchema,
+    privacy: reportedPrivacySchema,
     largeUrl: z.string(),
     width: z.number().nullable(),
     height: z.number().nullable(),
@@ -34,7 +34,7 @@ export const stackItemSchema = z.discriminatedUnion('kind', [
   }),
   commonSchema.extend({
     kind: z.literal('album'),
-    privacy: privacySchema.nullable(),
+    privacy: reportedPrivacySchema.nullable(),
     count: z.number().nullable(),
   }),
 ]);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Privacy, ServiceId } from '../../types/api';
+import type { Privacy, ReportedPrivacy, ServiceId } from '../../types/api';
 
 export const serviceIdSchema = z.enum([
   'flickr',
@@ -22,3 +22,8 @@ export const privacySchema = z.enum([
   'friendsFamily',
   'private',
 ]) satisfies z.ZodType<Privacy>;
+
+export const reportedPrivacySchema = z.enum([
+  ...privacySchema.options,
+  'unlisted',
+]) satisfies z.ZodType<ReportedPrivacy>;

@@ -14,6 +14,14 @@ test('the notice for a non-public item names who can open it', () => {
   expect(describeAudience('family')).toContain('its owner’s family');
 });
 
+test('the notice for an unlisted item says that its link opens it', () => {
+  expect(describeAudience('unlisted')).toContain('Anyone who has the link');
+});
+
+test('a list of unlisted items needs no notice', () => {
+  expect(describeRestrictedLinks([{ ...PUBLIC_ITEM, privacy: 'unlisted' }])).toBeNull();
+});
+
 test('a list of public items needs no notice', () => {
   expect(describeRestrictedLinks([PUBLIC_ITEM])).toBeNull();
 });

@@ -98,3 +98,12 @@ test('undoes a change that cannot be stored', async () => {
 
   expect(getIds(stack)).toEqual([]);
 });
+
+test('an unlisted photo is still unlisted after a restart', async () => {
+  const keyValueStore = createFakeKeyValueStore();
+  await (await loadStack(keyValueStore)).addItem({ ...buildPhoto(1), privacy: 'unlisted' });
+
+  const stack = await loadStack(keyValueStore);
+
+  expect(stack.store.getState().items).toMatchObject([{ privacy: 'unlisted' }]);
+});

@@ -16,7 +16,7 @@ from lightstack.connectors.records import (
     Page,
     Photo,
     PhotoDetails,
-    Privacy,
+    ReportedPrivacy,
 )
 from lightstack.connectors.smugmug.parsers import (
     get_expansion,
@@ -29,8 +29,7 @@ from lightstack.connectors.values import convert_html_to_text, parse_coordinates
 
 SERVICE = "smugmug"
 SERVER_TIME_ZONE = ZoneInfo("America/Los_Angeles")
-# The user must not be told that an unlisted album is private: anyone with the link can open it.
-OPEN_PRIVACY_NAMES = ("Public", "Unlisted")
+PRIVACY_BY_NAME: dict[str, ReportedPrivacy] = {"Public": "public", "Unlisted": "unlisted"}
 EXIF_LABELS = {
     "Make": "Make",
     "Model": "Model",
@@ -130,11 +129,9 @@ def _get_album(body: JsonObject, image: JsonObject) -> JsonObject:
     return get_expansion(body, image, "ImageAlbum") or get_expansion(body, image, "Album")
 
 
-def _parse_privacy(album: JsonObject) -> Privacy:
+def _parse_privacy(album: JsonObject) -> ReportedPrivacy:
     is_protected = album.get("SecurityType", "None") != "None"
-    return (
-        "public" if album.get("Privacy") in OPEN_PRIVACY_NAMES and not is_protected else "private"
-    )
+    return "private" if is_protected else PRIVACY_BY_NAME.get(album.get("Privacy", ""), "private")
 
 
 def _parse_taken_at(image: JsonObject) -> datetime | None:

@@ -12,6 +12,7 @@ from tests.support.image_files import build_exif, build_image
 from tests.support.upload_client import DEFAULT_CONTENT, UploadClient, run_all_attempts
 
 PUBLIC_ALBUM_ID = "smugmug:Alb001"
+UNLISTED_ALBUM_ID = "smugmug:Alb002"
 PRIVATE_ALBUM_ID = "smugmug:Alb003"
 
 
@@ -31,7 +32,8 @@ def smugmug(get_control: Callable[[str], ControlClient]) -> ControlClient:
 
 
 @pytest.mark.parametrize(
-    ("album_id", "expected_privacy"), [(PUBLIC_ALBUM_ID, "public"), (PRIVATE_ALBUM_ID, "private")]
+    ("album_id", "expected_privacy"),
+    [(PUBLIC_ALBUM_ID, "public"), (UNLISTED_ALBUM_ID, "unlisted"), (PRIVATE_ALBUM_ID, "private")],
 )
 def test_photo_takes_the_privacy_of_its_album(
     account: AccountClient, album_id: str, expected_privacy: str

@@ -102,12 +102,13 @@ def test_used_nonce_is_not_a_revoked_token(load: LoadExample) -> None:
     ("privacy", "security_type", "expected_privacy"),
     [
         ("Public", "None", "public"),
-        ("Unlisted", "None", "public"),
+        ("Unlisted", "None", "unlisted"),
+        ("Unlisted", "Password", "private"),
         ("Public", "Password", "private"),
         ("Private", "None", "private"),
     ],
 )
-def test_album_is_public_when_its_link_alone_opens_it(
+def test_album_privacy_follows_its_listing_and_password(
     privacy: str, security_type: str, expected_privacy: str
 ) -> None:
     album = {"AlbumKey": "a", "Name": "Trips", "Privacy": privacy, "SecurityType": security_type}

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import type { Photo, Privacy } from '../../../types/api';
+import type { Photo, ReportedPrivacy } from '../../../types/api';
 import { formatTakenDateTime } from '../../../utils/formatDate';
 import { getDisplayTitle } from '../../../utils/titles';
 import { Avatar } from '../../ui/Avatar';
@@ -9,8 +9,9 @@ import type { IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
 /** These describe anyone's photo; the edit form's labels ("Only me") address its owner. */
-const PRIVACY_BADGES: Record<Privacy, { label: string; icon: IconName }> = {
+const PRIVACY_BADGES: Record<ReportedPrivacy, { label: string; icon: IconName }> = {
   public: { label: 'Public', icon: 'globe-outline' },
+  unlisted: { label: 'Unlisted', icon: 'link' },
   friends: { label: 'Friends', icon: 'person' },
   family: { label: 'Family', icon: 'home' },
   friendsFamily: { label: 'Friends and family', icon: 'people' },
