@@ -11,7 +11,7 @@ from lightstack.backends import Backends
 from lightstack.celery_app import create_celery_app
 from lightstack.config import Settings
 from lightstack.connectors.capabilities import Service
-from lightstack.extensions import db, jwt, migrate
+from lightstack.extensions import SINGLE_QUERY_BIND, db, jwt, migrate
 from lightstack.logs import install_request_logging
 from lightstack.rate_limits import install_rate_limits
 from lightstack.registry import ConnectorDefinition, create_connectors
@@ -21,6 +21,17 @@ from lightstack.uploads.setup import install_uploads
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
 DATABASE_TIMEOUT_SECONDS = 5
+MAX_OVERFLOW_CONNECTION_COUNT = 6
+SINGLE_QUERY_CONNECTION_COUNT = 4
+COMMON_ENGINE_OPTIONS = {
+    "connect_args": {
+        "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+        # Otherwise a query to a host that has vanished waits for about 15 minutes.
+        "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
+    },
+    "hide_parameters": True,
+    "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+}
 
 
 def create_app(
@@ -54,14 +65,19 @@ def _build_flask_config(settings: Settings) -> dict[str, object]:
         "MAX_CONTENT_LENGTH": MAX_JSON_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {
-                "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-                # Otherwise a query to a host that has vanished waits for about 15 minutes.
-                "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
-            },
-            "hide_parameters": True,
+            **COMMON_ENGINE_OPTIONS,
+            "max_overflow": MAX_OVERFLOW_CONNECTION_COUNT,
             "pool_pre_ping": True,
             "pool_size": settings.database_pool_size,
-            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+        },
+        "SQLALCHEMY_BINDS": {
+            SINGLE_QUERY_BIND: {
+                **COMMON_ENGINE_OPTIONS,
+                "url": settings.database_url,
+                "isolation_level": "AUTOCOMMIT",
+                "skip_autocommit_rollback": True,
+                "max_overflow": 0,
+                "pool_size": SINGLE_QUERY_CONNECTION_COUNT,
+            }
         },
     }

@@ -10,6 +10,8 @@ from lightstack.database import Base
 
 # Inside the package, so that an installed wheel can migrate its database.
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+# An engine without transactions or a ping before each use, so that a read is one round trip.
+SINGLE_QUERY_BIND = "single_query"
 
 # Reading a row after a commit must not take a connection again during a service call.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

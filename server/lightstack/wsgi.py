@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from lightstack.app import create_app
 from lightstack.backends import create_redis_backends
 from lightstack.config import ProductionSettings, load_service_settings
+from lightstack.interpreter import tune_interpreter
 from lightstack.logs import configure_logging
 from lightstack.registry import define_real_connectors
 
@@ -16,3 +17,4 @@ flask_app = create_app(
     define_real_connectors(load_service_settings()),
 )
 app = ProxyFix(flask_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count)
+tune_interpreter()

@@ -148,7 +148,8 @@ def app(settings: Settings, backends: Backends, simulator_url: str) -> Iterator[
         with db.engine.begin() as connection:
             for table in reversed(db.metadata.sorted_tables):
                 connection.execute(table.delete())
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from dev.simulated_connectors import define_simulated_connectors
 from lightstack.app import create_app
 from lightstack.backends import create_redis_backends
 from lightstack.config import ProductionSettings
+from lightstack.interpreter import tune_interpreter
 from lightstack.logs import configure_logging
 
 configure_logging()
@@ -18,3 +19,4 @@ app = create_app(
     define_simulated_connectors(os.environ["SIMULATOR_URL"]),
 )
 celery: Celery = app.extensions["celery"]
+tune_interpreter()

@@ -4,11 +4,12 @@ from dataclasses import dataclass, field
 from datetime import datetime
 
 from sqlalchemy import bindparam, select
+from sqlalchemy.exc import DBAPIError
 
 from lightstack.accounts.models import AccountStatus, LinkedAccount
 from lightstack.connectors.capabilities import Service
 from lightstack.connectors.ids import format_id
-from lightstack.extensions import db
+from lightstack.extensions import SINGLE_QUERY_BIND, db
 
 _SELECT_ACCOUNT = select(LinkedAccount.__table__).where(LinkedAccount.id == bindparam("id"))
 
@@ -34,7 +35,16 @@ class AccountSnapshot:
 
 
 def load_account(account_id: str) -> AccountSnapshot | None:
-    # Every signed-in request runs this query; autocommit saves its BEGIN and ROLLBACK round trips.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    try:
+        return _query_account(account_id)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    # PostgreSQL had closed the pooled connection, and the pool has now discarded all of them.
+    return _query_account(account_id)
+
+
+def _query_account(account_id: str) -> AccountSnapshot | None:
+    with db.engines[SINGLE_QUERY_BIND].connect() as connection:
         row = connection.execute(_SELECT_ACCOUNT, {"id": account_id}).one_or_none()
     return None if row is None else AccountSnapshot(**row._asdict())

@@ -38,7 +38,7 @@ class MediaQuerySchema(AccountQuerySchema):
 
 
 @blueprint.get("/media/<id>/<variant>")
-@blueprint.arguments(MediaQuerySchema, location="query")
+@blueprint.arguments(MediaQuerySchema(), location="query")
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/*")
 def get_media(query: dict[str, str], id: str, variant: str) -> Response:
     """Get an image that needs the service's token. Use the URLs in the photo's record."""

@@ -5,7 +5,6 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from flask import Flask
 from flask.testing import FlaskClient
-from sqlalchemy import QueuePool
 
 from dev.simulators.control import Fault, Settings
 from dev.simulators.control_client import ControlClient
@@ -86,9 +85,10 @@ def test_no_database_connection_is_held_during_a_service_call(
 ) -> None:
     connection_counts = []
     with app.app_context():
-        pool = db.engine.pool
-    assert isinstance(pool, QueuePool)
-    add_service_request_hook(app, lambda: connection_counts.append(pool.checkedout()))
+        pools = [engine.pool for engine in db.engines.values()]
+    add_service_request_hook(
+        app, lambda: connection_counts.append(sum(pool.checkedout() for pool in pools))
+    )
 
     owner.get("/photos")
 

@@ -18,6 +18,8 @@ def parse_text(value: object) -> str:
 
 
 def parse_integer(value: object) -> int | None:
+    if type(value) is int and value >= 0:
+        return value
     text = parse_text(value)
     return int(text) if text.isdecimal() else None
 
