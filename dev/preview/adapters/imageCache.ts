@@ -1,8 +1,11 @@
+import { Image } from 'expo-image';
+
 import type { ImageCache } from '../../../src/device/imageCache';
 
 /** In a browser expo-image uses the HTTP cache, which a page cannot read, measure or clear. */
 export const previewImageCache: ImageCache = {
   findFileUri: async () => null,
+  prefetch: (urls) => Image.prefetch(urls),
   getByteCount: async () => 0,
   clear: async () => {},
 };

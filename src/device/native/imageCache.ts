@@ -14,6 +14,8 @@ export const nativeImageCache: ImageCache = {
     return path === null ? null : `file://${path}`;
   },
 
+  prefetch: (urls) => Image.prefetch(urls, 'disk'),
+
   async getByteCount() {
     const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
     return directory.exists ? (directory.size ?? 0) : 0;

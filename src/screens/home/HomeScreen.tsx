@@ -12,6 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useActiveAccount } from '../../hooks/accounts/useActiveAccount';
+import { usePrefetchGridImages } from '../../hooks/grid/usePrefetchGridImages';
 import { useExploreSource } from '../../hooks/photos/useExploreSource';
 import { usePhotoList } from '../../hooks/photos/usePhotoList';
 import { useStackItems } from '../../hooks/stack/useStackItems';
@@ -35,6 +36,8 @@ function TiledHomeView() {
   const explorePhotos = usePhotoList(useExploreSource()).items;
   const cover = explorePhotos.find(isLandscape) ?? explorePhotos[0];
   const isStackEmpty = useStackItems().length === 0;
+  // Explore is a guest's only source, and so the screen that a guest opens next.
+  usePrefetchGridImages(explorePhotos, activeAccount === null);
 
   return (
     <Screen>

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAccount, buildPhoto, getOwnerFields } from '../../../dev/fake-server/records';
+import {
+  buildAccount,
+  buildPhoto,
+  buildPhotos,
+  getOwnerFields,
+} from '../../../dev/fake-server/records';
 import { renderApp, TABLET_WINDOW } from '../../../dev/test-support/renderApp';
 
 const fieldNotes = buildAccount();
@@ -22,6 +27,24 @@ test('the Explore tile opens the public photos', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: /^Explore, / }));
 
   expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+test('a guest’s Home prefetches the first screen of Explore and no more', async () => {
+  const photos = buildPhotos(50);
+  const { device } = await renderApp({ data: { photos } });
+
+  await screen.findByRole('button', { name: 'Popular: Photo 2' });
+
+  expect(device.imageCache.prefetchedUrls).toContain(photos[0]?.renditions[1]?.url);
+  expect(device.imageCache.prefetchedUrls.length).toBeLessThan(photos.length);
+});
+
+test('Home prefetches no images for an account', async () => {
+  const { device } = await renderApp({ data: { ...data, photos: buildPhotos(50) } });
+
+  await screen.findByRole('button', { name: 'Popular: Photo 2' });
+
+  expect(device.imageCache.prefetchedUrls).toEqual([]);
 });
 
 test('an account’s tile opens its photos', async () => {
