@@ -67,9 +67,11 @@ export const browsingRoutes = [
   defineRoute('get', '/services', ({ data }) => ({ items: data.services })),
 
   defineRoute('get', '/photos', (context) => getPhotoPage(listTabPhotos(context), context)),
-  defineRoute('get', '/photos/{id}', (context) =>
-    buildPhotoDetails(presentPhoto(findPhoto(context), context)),
-  ),
+  defineRoute('get', '/photos/{id}', (context) => {
+    const details = buildPhotoDetails(presentPhoto(findPhoto(context), context));
+    if (!context.query.metadata_only) return details;
+    return { ...details, renditions: [], width: null, height: null, downloadUrl: null };
+  }),
   defineRoute('get', '/search', (context) => {
     const { photos } = context.data;
     const matches = photos.filter(({ title, tags }) => containsKeyword([title, ...tags], context));

@@ -76,6 +76,13 @@ class PhotoBrowser(Protocol):
 
 
 @runtime_checkable
+class MetadataReader(Protocol):
+    """For a service on which a photo's sizes and download URL cost a call of their own."""
+
+    def get_photo_metadata(self, account: RemoteAccount | None, photo_id: str) -> PhotoDetails: ...
+
+
+@runtime_checkable
 class AlbumBrowser(Protocol):
     def list_albums(
         self, account: RemoteAccount | None, owner_id: str | None, page: PageRequest

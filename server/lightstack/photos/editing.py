@@ -6,7 +6,7 @@ from http import HTTPStatus
 from typing import Any
 
 from lightstack.connectors.errors import RateLimitedError, ServiceUnavailableError
-from lightstack.connectors.protocols import PhotoBrowser, PhotoEditor
+from lightstack.connectors.protocols import MetadataReader, PhotoBrowser, PhotoEditor
 from lightstack.connectors.queries import PhotoChanges
 from lightstack.errors import ApiError
 from lightstack.photos.cache import invalidate_service
@@ -24,9 +24,10 @@ details_schema = PhotoDetailsSchema()
 def read_photo_details(caller: Caller, photo_id: str, query: ReadQuery) -> bytes:
     browser = caller.get_tab_role(PhotoBrowser, "photos")
     remote_id = caller.parse_id(photo_id)
-    return caller.read_body(
-        details_schema, query, lambda account: browser.get_photo(account, remote_id)
-    )
+    read = browser.get_photo
+    if query.metadata_only and isinstance(browser, MetadataReader):
+        read = browser.get_photo_metadata
+    return caller.read_body(details_schema, query, lambda account: read(account, remote_id))
 
 
 def edit_photo(caller: Caller, photo_id: str, body: dict[str, Any]) -> dict[str, object]:

@@ -32,6 +32,7 @@ class ReadQuery:
 
     account: str | None = None
     refresh: bool = False
+    metadata_only: bool = False
     page: str = "1"
     per_page: int = DEFAULT_PAGE_SIZE
     tab: PhotoTab = "photos"
@@ -53,6 +54,15 @@ class ReadQuerySchema(OptionalAccountQuerySchema):
     @post_load
     def create_query(self, data: dict[str, Any], **_options: object) -> ReadQuery:
         return ReadQuery(**data)
+
+
+class PhotoQuerySchema(ReadQuerySchema):
+    metadata_only = fields.Boolean(
+        metadata={
+            "description": "Saves a service call for a client that has the photo's images. "
+            "`renditions` may then be empty, and `width`, `height` and `downloadUrl` null."
+        }
+    )
 
 
 class PageQuerySchema(ReadQuerySchema):

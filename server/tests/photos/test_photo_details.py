@@ -5,8 +5,11 @@ from typing import Any
 import pytest
 from flask.testing import FlaskClient
 
+from dev.simulators.control_client import ControlClient
 from tests.support import flickr_library as library
 from tests.support.api_client import read_json
+
+IMAGE_FIELDS = {"thumbUrl", "largeUrl", "renditions", "width", "height", "downloadUrl"}
 
 
 def get_details(client: FlaskClient, remote_id: int) -> Any:
@@ -98,3 +101,22 @@ def test_tags_keep_their_spelling(client: FlaskClient) -> None:
 
 def test_html_caption_becomes_text(client: FlaskClient) -> None:
     assert get_details(client, 413)["caption"] == "Prints & licences: order here."
+
+
+def test_metadata_only_makes_no_call_for_sizes(client: FlaskClient, flickr: ControlClient) -> None:
+    client.get(f"/photos/{library.OWN_PHOTO}?metadata_only=true")
+
+    assert flickr.get_call_counts() == {
+        "flickr.photos.getInfo": 1,
+        "flickr.photos.getExif": 1,
+        "flickr.photos.getAllContexts": 1,
+    }
+
+
+def test_metadata_only_differs_from_the_full_details_only_in_images(client: FlaskClient) -> None:
+    metadata = client.get(f"/photos/{library.OWN_PHOTO}?metadata_only=true").get_json()
+    details = client.get(f"/photos/{library.OWN_PHOTO}").get_json()
+
+    differing_fields = {name for name in details if details[name] != metadata[name]}
+
+    assert differing_fields == IMAGE_FIELDS

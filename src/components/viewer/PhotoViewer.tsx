@@ -7,10 +7,12 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRecordViewedPhoto } from '../../hooks/offline/useRecordViewedPhoto';
+import { usePrefetchPhotoMetadata } from '../../hooks/photos/usePhotoMetadata';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useLayout } from '../../hooks/useLayout';
 import type { PagedList } from '../../hooks/usePagedList';
 import { useImageLoads } from '../../hooks/viewer/useImageLoads';
+import { useSignInPrompt } from '../../hooks/viewer/useSignInPrompt';
 import { TOP_BAR_HEIGHT, useViewerLayout } from '../../hooks/viewer/useViewerLayout';
 import type { PhotoSource } from '../../services/photos/photoSource';
 import type { Photo } from '../../types/api';
@@ -51,8 +53,15 @@ export function PhotoViewer(props: PhotoViewerProps) {
   useAndroidBackButton(isSheetOpen && isFocused, closeSheet);
   const closeTopLayer = isSheetOpen ? closeSheet : onClose;
 
+  const needsSignIn = useSignInPrompt(photo) !== null;
+  const prefetchMetadata = usePrefetchPhotoMetadata();
+  function openInfo(): void {
+    if (!needsSignIn) prefetchMetadata(photo);
+    setIsInfoOpen(true);
+  }
+
   function handleVerticalSwipe(direction: 'up' | 'down'): void {
-    if (direction === 'up') setIsInfoOpen(true);
+    if (direction === 'up') openInfo();
     else closeTopLayer();
   }
 
@@ -91,7 +100,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
                 layout={layout}
                 loads={loads}
                 isInfoOpen={isInfoOpen}
-                onToggleInfo={() => setIsInfoOpen(!isInfoOpen)}
+                onToggleInfo={isInfoOpen ? () => setIsInfoOpen(false) : openInfo}
               />
             </FadeView>
           </View>

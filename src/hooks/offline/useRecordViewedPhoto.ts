@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { isNotFoundError } from '../../services/api/apiError';
 import { logCacheError } from '../../services/offline/logCacheError';
 import type { Photo } from '../../types/api';
-import { usePhotoDetails } from '../photos/usePhotoDetails';
+import { usePhotoMetadata } from '../photos/usePhotoMetadata';
 
 /** A photo that the user only swipes past is not saved. */
 const MIN_VIEW_DURATION_MS = 500;
@@ -16,8 +16,7 @@ const MIN_VIEW_DURATION_MS = 500;
  */
 export function useRecordViewedPhoto(photo: Photo, isImageLoaded: boolean): void {
   const { cachePolicy } = useServices().offline;
-  const { accountId, id: photoId } = photo;
-  const { data: details, error } = usePhotoDetails({ accountId, photoId, isEnabled: false });
+  const { data: details, error } = usePhotoMetadata(photo, false);
   const isNotFound = isNotFoundError(error);
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import type { Photo, PhotoDetails } from '../../types/api';
 
 /**
  * Returns the details that were saved with `photo`, or null. They can be months old, so they are
- * for display only and stay out of `usePhotoDetails`, which downloads and favourites rely on.
+ * for display only and stay out of the queries that downloads and favourites rely on.
  */
 export function useSavedDetails(photo: Photo): PhotoDetails | null {
   const { photoCache } = useServices().offline;

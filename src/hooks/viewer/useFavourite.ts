@@ -12,7 +12,7 @@ import { getErrorMessage } from '../../services/api/apiError';
 import type { Page } from '../../services/api/paging';
 import { queryKeys } from '../../services/api/queryKeys';
 import type { Photo, PhotoDetails } from '../../types/api';
-import { usePhotoDetails } from '../photos/usePhotoDetails';
+import { usePhotoMetadata } from '../photos/usePhotoMetadata';
 import { useToast } from '../useToast';
 
 type FavouriteChange = { accountId: string; photoId: string; isFavourite: boolean };
@@ -33,7 +33,7 @@ function getFavouritesListKey(accountId: string | null) {
  */
 export function useFavourite(photo: Photo) {
   const { accountId, id: photoId } = photo;
-  const details = usePhotoDetails({ accountId, photoId, isEnabled: false });
+  const details = usePhotoMetadata(photo, false);
   const lastChange = useQuery<boolean>({
     queryKey: getLastChangeKey(accountId, photoId),
     queryFn: skipToken,
@@ -76,7 +76,7 @@ function useFavouriteMutation() {
     onSuccess: (_data, { accountId, photoId, isFavourite }) => {
       queryClient.setQueryData(getLastChangeKey(accountId, photoId), isFavourite);
       queryClient.setQueryData<PhotoDetails>(
-        queryKeys.photoDetails(accountId, photoId),
+        queryKeys.photoMetadata(accountId, photoId),
         (details) => details && { ...details, isFavourite },
       );
       void queryClient.invalidateQueries({ queryKey: getFavouritesListKey(accountId) });

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { Photo, PhotoDetails } from '../../types/api';
-import { usePhotoDetails } from '../photos/usePhotoDetails';
+import { usePhotoMetadata } from '../photos/usePhotoMetadata';
 
 const SETTLE_DELAY_MS = 400;
 
@@ -18,9 +18,5 @@ export function useSettledPhotoDetails(
     return () => clearTimeout(timer);
   }, [photo.id]);
 
-  return usePhotoDetails({
-    accountId: photo.accountId,
-    photoId: photo.id,
-    isEnabled: isEnabled && settledPhotoId === photo.id,
-  });
+  return usePhotoMetadata(photo, isEnabled && settledPhotoId === photo.id);
 }

@@ -14,6 +14,8 @@ export const queryKeys = {
     [...getAccountKey(source.accountId), 'photos', source] as const,
   photoDetails: (accountId: AccountId, photoId: string) =>
     [...getAccountKey(accountId), 'photo', photoId] as const,
+  photoMetadata: (accountId: AccountId, photoId: string) =>
+    [...getAccountKey(accountId), 'photo', photoId, 'metadata'] as const,
   albumLists: (accountId: AccountId) => [...getAccountKey(accountId), 'albums'] as const,
   albumList: (accountId: AccountId, ownerId?: string) =>
     [...getAccountKey(accountId), 'albums', ownerId ?? 'me'] as const,

@@ -27,6 +27,7 @@ export function applyEditToCache(
 ): void {
   const { accountId } = photo;
   queryClient.setQueryData(queryKeys.photoDetails(accountId, photo.id), photo);
+  queryClient.setQueryData(queryKeys.photoMetadata(accountId, photo.id), photo);
   queryClient.setQueriesData<InfiniteData<Page<Photo>>>(
     { queryKey: queryKeys.photoLists(accountId) },
     (data) => data && { ...data, pages: data.pages.map((page) => replacePhoto(page, photo)) },

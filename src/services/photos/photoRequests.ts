@@ -50,14 +50,20 @@ type PhotoDetailsRequest = {
   accountId: string | null;
   photoId: string;
   isRefresh?: boolean;
+  /** Saves a service call. The result's images, size and `downloadUrl` are then not usable. */
+  isMetadataOnly?: boolean;
   signal?: AbortSignal;
 };
 
 export function fetchPhotoDetails(
   api: ApiClient,
-  { accountId, photoId, isRefresh, signal }: PhotoDetailsRequest,
+  { accountId, photoId, isRefresh, isMetadataOnly, signal }: PhotoDetailsRequest,
 ): Promise<PhotoDetails> {
-  const query = { account: accountId ?? undefined, refresh: isRefresh || undefined };
+  const query = {
+    account: accountId ?? undefined,
+    refresh: isRefresh || undefined,
+    metadata_only: isMetadataOnly,
+  };
   const params = { query, path: { id: photoId } };
   return unwrapResponse(api.GET('/photos/{id}', { params, signal }));
 }

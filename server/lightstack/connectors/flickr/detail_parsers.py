@@ -20,7 +20,7 @@ CROPPED_LABELS = frozenset({"Square", "Large Square"})
 
 @dataclass(frozen=True, kw_only=True)
 class DetailReplies:
-    """`exif` and `sizes` are empty when the owner hides them."""
+    """`exif` and `sizes` are empty when the owner hides them; `sizes` also when not requested."""
 
     info: JsonObject
     exif: JsonObject

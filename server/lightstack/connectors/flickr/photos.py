@@ -88,6 +88,14 @@ class FlickrPhotos(FlickrClientMixin):
         return limit_search_page(results, page)
 
     def get_photo(self, account: RemoteAccount | None, photo_id: str) -> PhotoDetails:
+        return self._read_details(account, photo_id, includes_sizes=True)
+
+    def get_photo_metadata(self, account: RemoteAccount | None, photo_id: str) -> PhotoDetails:
+        return self._read_details(account, photo_id, includes_sizes=False)
+
+    def _read_details(
+        self, account: RemoteAccount | None, photo_id: str, *, includes_sizes: bool
+    ) -> PhotoDetails:
         with ThreadPoolExecutor(max_workers=4) as executor:
 
             def start_read(method: str) -> Future[JsonObject]:
@@ -98,13 +106,13 @@ class FlickrPhotos(FlickrClientMixin):
 
             info = start_read("photos.getInfo")
             exif = start_read("photos.getExif")
-            sizes = start_read("photos.getSizes")
+            sizes = start_read("photos.getSizes") if includes_sizes else None
             contexts = start_read("photos.getAllContexts")
         with translate_not_found(1, 2):
             replies = DetailReplies(
                 info=info.result(),
                 exif=_get_result_unless_hidden(exif),
-                sizes=_get_result_unless_hidden(sizes),
+                sizes=_get_result_unless_hidden(sizes) if sizes else {},
                 contexts=contexts.result(),
             )
         return parse_photo_details(replies, self.client.endpoints)

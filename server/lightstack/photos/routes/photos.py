@@ -43,7 +43,7 @@ def search_photos(query: ReadQuery) -> Response:
 
 
 @blueprint.get("/photos/<id>")
-@blueprint.arguments(request_schemas.ReadQuerySchema(), location="query")
+@blueprint.arguments(request_schemas.PhotoQuerySchema(), location="query")
 @blueprint.response(200, schemas.PhotoDetailsSchema)
 def get_photo(query: ReadQuery, id: str) -> Response:
     """Get a photo with its EXIF, location, albums and groups."""

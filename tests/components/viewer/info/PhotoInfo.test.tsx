@@ -43,6 +43,16 @@ test('requests no details until it is opened by a drag up', async () => {
   expect(await screen.findByText('X-T5 · 23 mm F2')).toBeOnTheScreen();
 });
 
+test('makes one request, for the metadata only', async () => {
+  const { server } = await openInfo();
+
+  await screen.findByText('X-T5 · 23 mm F2');
+
+  expect(server.listRequests('get', '/photos/{id}')).toMatchObject([
+    { query: { metadata_only: 'true' } },
+  ]);
+});
+
 test('shows the photo’s description, settings, collections and licence', async () => {
   await openInfo();
   await screen.findByText('ƒ/8');
