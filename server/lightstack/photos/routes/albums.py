@@ -3,10 +3,12 @@ from flask_smorest import Blueprint
 
 from lightstack.connectors.protocols import AlbumBrowser
 from lightstack.photos import request_schemas, schemas
+from lightstack.photos.arguments_parser import CachingQueryParser
 from lightstack.photos.caller import identify_caller
 from lightstack.photos.request_schemas import ReadQuery
 
 blueprint = Blueprint("albums", __name__)
+blueprint.ARGUMENTS_PARSER = CachingQueryParser()
 album_schema = schemas.AlbumSchema()
 album_page_schema = schemas.AlbumPageSchema()
 photo_page_schema = schemas.PhotoPageSchema()

@@ -3,10 +3,12 @@ from flask_smorest import Blueprint
 
 from lightstack.connectors.protocols import GroupBrowser
 from lightstack.photos import request_schemas, schemas
+from lightstack.photos.arguments_parser import CachingQueryParser
 from lightstack.photos.caller import identify_caller
 from lightstack.photos.request_schemas import ReadQuery
 
 blueprint = Blueprint("groups", __name__)
+blueprint.ARGUMENTS_PARSER = CachingQueryParser()
 group_schema = schemas.GroupSchema()
 group_page_schema = schemas.GroupPageSchema()
 photo_page_schema = schemas.PhotoPageSchema()

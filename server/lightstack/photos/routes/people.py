@@ -3,10 +3,12 @@ from flask_smorest import Blueprint
 
 from lightstack.connectors.protocols import ContactBrowser, PublicBrowser
 from lightstack.photos import request_schemas, schemas
+from lightstack.photos.arguments_parser import CachingQueryParser
 from lightstack.photos.caller import identify_caller, require_signed_in
 from lightstack.photos.request_schemas import ReadQuery
 
 blueprint = Blueprint("people", __name__)
+blueprint.ARGUMENTS_PARSER = CachingQueryParser()
 contact_page_schema = schemas.ContactPageSchema()
 person_schema = schemas.PersonSchema()
 

@@ -7,14 +7,14 @@ from lightstack.connectors import protocols
 from lightstack.connectors.queries import PhotoFilter, SearchQuery
 from lightstack.connectors.records import Coordinates
 from lightstack.connectors.uploading import LocationEditor
-from lightstack.json_parser import StrictJsonParser
 from lightstack.photos import editing, request_schemas, schemas
+from lightstack.photos.arguments_parser import CachingQueryParser
 from lightstack.photos.caller import Caller, Read, identify_caller, require_signed_in
 from lightstack.photos.request_schemas import ReadQuery
 from lightstack.schemas import AccountQuerySchema
 
 blueprint = Blueprint("photos", __name__)
-blueprint.ARGUMENTS_PARSER = StrictJsonParser()
+blueprint.ARGUMENTS_PARSER = CachingQueryParser()
 photo_page_schema = schemas.PhotoPageSchema()
 
 
