@@ -126,10 +126,11 @@ class StorageConnector(Connector, Protocol):
         """Stream the original into `output_path`."""
 
     def store_file(self, account: RemoteAccount, request: UploadRequest) -> StoredFile:
-        """Create `request.file`, in the root without a destination. Never overwrites or renames.
+        """Create `request.file`, in the root without a destination. Never overwrites.
 
         When the name is taken, return the existing file if its content is identical, and raise
-        `NameConflictError` otherwise. A repeated call therefore creates no duplicate.
+        `NameConflictError` otherwise. A repeated call therefore creates no duplicate. The name
+        changes only where the service refuses one of its characters.
         """
 
     def create_directory(self, account: RemoteAccount, name: str) -> RemoteDirectory:

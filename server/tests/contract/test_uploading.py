@@ -16,6 +16,10 @@ OTHER_PHOTO = build_image(seed=2)
 limited_services = select_services(
     lambda connector: connector.info.capabilities.upload and connector.info.service != "smugmug"
 )
+# `tests/connectors/dropbox` covers the one service that refuses emoji.
+emoji_services = select_services(
+    lambda connector: connector.info.capabilities.upload and connector.info.service != "dropbox"
+)
 
 
 def list_stored_hashes(library: Library) -> list[str]:
@@ -42,13 +46,20 @@ def test_an_upload_is_listed_under_its_ticket_id(empty_library: Library) -> None
 
 
 @upload_services
-@pytest.mark.parametrize("title", ["Größe 東京 📷 #1+50%", "it's a&b; (c)=d, 100%25"])
+@pytest.mark.parametrize("title", ["Größe 東京 #1+50%", "it's a&b; (c)=d, 100%25"])
 def test_an_unusual_name_round_trips(library: Library, title: str) -> None:
     ticket = library.upload(PHOTO, f"{title}.jpg", title=title)
 
     details = library.get_details(ticket["photoId"])
     assert details["title"] == title
     assert library.download_image(details["thumbUrl"]).format == "JPEG"
+
+
+@emoji_services
+def test_a_name_with_an_emoji_round_trips(library: Library) -> None:
+    ticket = library.upload(PHOTO, "Beach 📷.jpg", title="Beach 📷")
+
+    assert library.get_details(ticket["photoId"])["title"] == "Beach 📷"
 
 
 @upload_services

@@ -72,7 +72,7 @@ class DropboxSimulator(StorageSimulator):
         return format_entry(self.tree, self._require_node(request.json["path"]))
 
     def create_folder(self) -> JsonObject:
-        login, path = self.oauth.authenticate(), request.json["path"]
+        login, path = self.oauth.authenticate(), _require_valid_path(request.json["path"])
         if self.tree.find_by_path(login.id, path):
             abort_with_error("path", "conflict", "folder")
         return {"metadata": format_entry(self.tree, self.tree.create_directories(login.id, path))}
@@ -106,7 +106,7 @@ class DropboxSimulator(StorageSimulator):
             abort(400, "Only mode add without autorename is simulated")
         if self.is_quota_full():
             abort_with_error("path", "insufficient_space")
-        parent_path, _, session.name = commit["path"].rpartition("/")
+        parent_path, _, session.name = _require_valid_path(commit["path"]).rpartition("/")
         with self.tree.lock:
             login_id = session.directory.login_id
             session.directory = self.tree.create_directories(login_id, parent_path)
@@ -150,6 +150,12 @@ def _read_argument() -> JsonObject:
     if not header.isascii():
         abort(400, "Dropbox-API-Arg must be ASCII")
     return dict(json.loads(header))
+
+
+def _require_valid_path(path: str) -> str:
+    if any(character > "\uffff" for character in path):
+        abort_with_error("path", "malformed_path")
+    return path
 
 
 def _has_same_content(node: Node, session: UploadSession) -> bool:
