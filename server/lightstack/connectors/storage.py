@@ -137,6 +137,11 @@ class StorageConnector(Connector, Protocol):
         """Return the directory `name` in the root, creating it if it is absent."""
 
 
+def is_photo_name(file_name: str) -> bool:
+    """macOS writes a `._` metadata file, with the same extension, beside a photo that it copies."""
+    return get_image_mime_type(file_name) is not None and not file_name.startswith("._")
+
+
 def get_image_mime_type(file_name: str) -> str | None:
     """Return None unless the extension of `file_name` belongs to an image format."""
     return _MIME_TYPES_BY_EXTENSION.get(PurePosixPath(file_name).suffix.lower())

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 from functools import partial
-from pathlib import PurePosixPath
 
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.identity import RemoteAccount
@@ -27,7 +26,8 @@ def create_photo(info: ServiceInfo, account: RemoteAccount, file: RemoteFile) ->
         remote_id=file.remote_id,
         owner_remote_id=account.remote_user_id,
         owner_name=account.display_name,
-        title=PurePosixPath(file.name).stem,
+        # Not `PurePosixPath.stem`: a name on Google Drive can contain a slash.
+        title=file.name.rpartition(".")[0],
         thumb_url=renditions[0].url,
         large_url=renditions[-1].url,
         renditions=renditions,

@@ -15,7 +15,7 @@ from lightstack.connectors.storage import (
     RemovedDirectory,
     RemovedFile,
     RemovedPath,
-    get_image_mime_type,
+    is_photo_name,
 )
 from lightstack.file_index.models import NEWEST_FIRST, IndexedDirectory, IndexedFile
 
@@ -39,10 +39,9 @@ class IndexWriter:
             for change in group:
                 match change:
                     case RemoteFile():
-                        is_image = get_image_mime_type(change.name) is not None
                         # Reinserted, so that `files` is in the order of each id's last change.
                         files.pop(change.remote_id, None)
-                        files[change.remote_id] = change if is_image else None
+                        files[change.remote_id] = change if is_photo_name(change.name) else None
                     case RemovedFile():
                         files[change.remote_id] = None
                     case RemoteDirectory():

@@ -9,7 +9,7 @@ from lightstack.connectors.storage import (
     RemoteFile,
     RemovedDirectory,
     RemovedFile,
-    get_image_mime_type,
+    is_photo_name,
 )
 from lightstack.connectors.values import parse_coordinates
 from lightstack.images.exif_values import parse_date_time
@@ -84,7 +84,7 @@ def _parse_item(item: JsonObject) -> list[Change]:
         return []
     if "folder" in item:
         return [parse_directory(item)]
-    if "file" in item and get_image_mime_type(item["name"]):
+    if "file" in item and is_photo_name(item["name"]):
         return [parse_file(item)]
     # An indexed photo can be renamed to something that is not an image.
     return [RemovedFile(item["id"])]
