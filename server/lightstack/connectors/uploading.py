@@ -80,6 +80,12 @@ class UploadRequest:
     is_taken_at_in_file: bool = True
     embedded_keywords: Sequence[str] = ()
 
+    def merge_tags_with_keywords(self) -> list[str]:
+        """For a call that replaces the photo's tags, including those read from the file."""
+        folded_tags = {tag.casefold() for tag in self.tags}
+        keywords = [item for item in self.embedded_keywords if item.casefold() not in folded_tags]
+        return [*self.tags, *keywords]
+
 
 @dataclass(frozen=True, kw_only=True)
 class UploadReceipt:

@@ -10,6 +10,10 @@ from pillow_heif import register_heif_opener
 register_heif_opener()
 
 TAKEN_AT_EXIF = "2023:11:30 16:09:00"
+KEYWORDS_XMP = b"""<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
+  xmlns:dc="http://purl.org/dc/elements/1.1/"><rdf:Description><dc:subject><rdf:Bag>
+  <rdf:li>Harbour</rdf:li><rdf:li>Dusk</rdf:li>
+</rdf:Bag></dc:subject></rdf:Description></rdf:RDF>"""
 
 
 def build_exif(*, location: tuple[float, float] | None = None, orientation: int = 1) -> bytes:

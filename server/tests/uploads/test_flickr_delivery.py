@@ -8,14 +8,10 @@ from dev.simulators.control import Settings as SimulatorSettings
 from dev.simulators.control_client import ControlClient
 from lightstack.config import Settings
 from tests.support.api_client import AccountClient
-from tests.support.image_files import build_exif, build_image
+from tests.support.image_files import KEYWORDS_XMP, build_exif, build_image
 from tests.support.upload_client import UploadClient
 
 GEOTAGGED_JPEG = build_image(exif=build_exif(location=(51.5, -0.1)))
-KEYWORDS_XMP = b"""<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
-  xmlns:dc="http://purl.org/dc/elements/1.1/"><rdf:Description><dc:subject><rdf:Bag>
-  <rdf:li>Harbour</rdf:li><rdf:li>Dusk</rdf:li>
-</rdf:Bag></dc:subject></rdf:Description></rdf:RDF>"""
 
 
 def get_remote_field(flickr: ControlClient, name: str) -> object:

@@ -58,7 +58,7 @@ class SmugMugUploader:
         """A header cannot carry line breaks or long text. SmugMug renders captions as HTML."""
         fields = {
             "Caption": html.escape(request.caption, quote=False),
-            "KeywordArray": list(request.tags),
+            "KeywordArray": request.merge_tags_with_keywords(),
         }
         if changes := {name: value for name, value in fields.items() if value}:
             self._patch_image(account, photo_id, changes)

@@ -8,7 +8,7 @@ from PIL import Image
 from dev.simulators.control import Fault
 from dev.simulators.control_client import ControlClient
 from tests.support.api_client import AccountClient, LinkAccount
-from tests.support.image_files import build_exif, build_image
+from tests.support.image_files import KEYWORDS_XMP, build_exif, build_image
 from tests.support.upload_client import DEFAULT_CONTENT, UploadClient, run_all_attempts
 
 PUBLIC_ALBUM_ID = "smugmug:Alb001"
@@ -68,6 +68,12 @@ def test_uploaded_text_round_trips_exactly(account: AccountClient, uploader: Upl
 
     photo = account.get_json(f"/photos/{ticket['photoId']}")
     assert {name: photo[name] for name in fields} == fields
+
+
+def test_keywords_in_the_file_are_kept(account: AccountClient, uploader: UploadClient) -> None:
+    ticket = uploader.upload(build_image(xmp=KEYWORDS_XMP), tags=["dusk"])
+
+    assert account.get_json(f"/photos/{ticket['photoId']}")["tags"] == ["dusk", "Harbour"]
 
 
 def test_original_is_downloaded_unchanged(account: AccountClient, uploader: UploadClient) -> None:
