@@ -1,4 +1,6 @@
 import re
+import unicodedata
+from itertools import takewhile
 
 from lightstack.connectors.http import JsonObject, translate_parse_errors
 from lightstack.connectors.identity import Credentials, RemoteAccount, RemoteIdentity
@@ -12,7 +14,7 @@ from lightstack.connectors.records import Page, Photo
 
 # A carousel item has the id `<post id>-<item id>`, because its caption and link are the post's.
 CAROUSEL_ID_SEPARATOR = "-"
-HASHTAG_PATTERN = re.compile(r"#(\w+)")
+HASHTAG_PATTERN = re.compile(r"#(\w[^\s#]*)")
 
 
 @translate_parse_errors()
@@ -52,6 +54,16 @@ def parse_post(post: JsonObject, account: RemoteAccount) -> list[Photo]:
     ]
 
 
+def parse_hashtags(caption: str) -> list[str]:
+    words = HASHTAG_PATTERN.findall(caption)
+    return list(dict.fromkeys("".join(takewhile(_is_hashtag_character, word)) for word in words))
+
+
+def _is_hashtag_character(character: str) -> bool:
+    """Includes combining marks, such as Hindi and Thai vowels, which a regex word class omits."""
+    return character == "_" or unicodedata.category(character).startswith(("L", "M", "N"))
+
+
 def _build_photo(remote_id: str, url: str, post: JsonObject, account: RemoteAccount) -> Photo:
     caption = post.get("caption", "")
     return Photo(
@@ -60,7 +72,7 @@ def _build_photo(remote_id: str, url: str, post: JsonObject, account: RemoteAcco
         owner_name=account.display_name,
         title=extract_title(caption),
         caption=caption,
-        tags=list(dict.fromkeys(HASHTAG_PATTERN.findall(caption))),
+        tags=parse_hashtags(caption),
         thumb_url=url,
         large_url=format_large_url("instagram", account, remote_id),
         # A professional account cannot be private.

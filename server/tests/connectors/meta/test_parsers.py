@@ -90,6 +90,18 @@ def test_instagram_image_has_no_size(load: LoadExample) -> None:
     assert (photo.caption, photo.width, photo.height) == ("Example caption", None, None)
 
 
+@pytest.mark.parametrize(
+    ("caption", "expected_tags"),
+    [
+        ("Dusk #sea#sky, #golden_hour! #sea", ["sea", "sky", "golden_hour"]),
+        ("#नमस्ते #เชียงใหม่ #東京", ["नमस्ते", "เชียงใหม่", "東京"]),
+        ("#beach🌴 # #🌴", ["beach"]),
+    ],
+)
+def test_hashtags_become_tags(caption: str, expected_tags: list[str]) -> None:
+    assert instagram.parse_hashtags(caption) == expected_tags
+
+
 def test_carousel_items_take_the_caption_and_link_of_their_post(load: LoadExample) -> None:
     post = load("instagram", "media_carousel")
 
