@@ -101,7 +101,9 @@ def test_full_disk_leaves_no_partial_file(topology: Topology, client: httpx2.Cli
     assert list(topology.upload_directory.iterdir()) == []
 
 
-def test_uploads_work_once_the_disk_has_room(topology: Topology, client: httpx2.Client) -> None:
+def test_uploads_work_once_the_disk_has_free_space(
+    topology: Topology, client: httpx2.Client
+) -> None:
     with limit_api_file_size(topology, FREE_DISK_BYTES):
         post_upload(client, LARGE_JPEG)
 

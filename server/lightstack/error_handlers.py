@@ -97,7 +97,9 @@ def _convert_http_exception(exception: HTTPException) -> ApiError:
         field_errors: dict[str, list[str]] = {}
         for location, messages in messages_by_location.items():
             by_field = messages if isinstance(messages, Mapping) else {location: messages}
-            field_errors |= {name: list(_flatten(value)) for name, value in by_field.items()}
+            field_errors |= {
+                name: list(_flatten_messages(value)) for name, value in by_field.items()
+            }
         return ValidationFailedError(field_errors)
     status = exception.code or HTTPStatus.INTERNAL_SERVER_ERROR
     code, message = HTTP_ERROR_CODES.get(status, ("bad_request", "The request wasn't understood."))
@@ -105,9 +107,9 @@ def _convert_http_exception(exception: HTTPException) -> ApiError:
     return ApiError(status, code, message, detail=exception.description or "", headers=headers)
 
 
-def _flatten(messages: object) -> Iterator[str]:
+def _flatten_messages(messages: object) -> Iterator[str]:
     if isinstance(messages, Mapping | list):
         for nested in messages.values() if isinstance(messages, Mapping) else messages:
-            yield from _flatten(nested)
+            yield from _flatten_messages(nested)
     else:
         yield str(messages)

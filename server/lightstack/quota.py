@@ -29,12 +29,12 @@ class HourlyQuota:
     def consume_call(self, account_id: str | None) -> None:
         # The share comes first, so that a caller past its cap cannot use up the total.
         if account_id is None:
-            self._consume(self._guest_limit, "guests")
+            self._consume_from_bucket(self._guest_limit, "guests")
         else:
-            self._consume(self._account_limit, f"account:{account_id}")
-        self._consume(self._total_limit, "total")
+            self._consume_from_bucket(self._account_limit, f"account:{account_id}")
+        self._consume_from_bucket(self._total_limit, "total")
 
-    def _consume(self, limit: RateLimitItem, bucket: str) -> None:
+    def _consume_from_bucket(self, limit: RateLimitItem, bucket: str) -> None:
         if self._limiter.hit(limit, bucket):
             return
         reset_time = self._limiter.get_window_stats(limit, bucket).reset_time

@@ -15,37 +15,37 @@ class ControlClient:
 
     def update_settings(self, settings: Settings) -> None:
         """Change only the fields that were passed to `Settings`."""
-        self._send("PATCH", "settings", settings.model_dump(exclude_unset=True))
+        self._send_request("PATCH", "settings", settings.model_dump(exclude_unset=True))
 
     def add_fault(self, fault: Fault) -> None:
-        self._send("POST", "faults", fault.model_dump())
+        self._send_request("POST", "faults", fault.model_dump())
 
     def clear_faults(self) -> None:
-        self._send("DELETE", "faults")
+        self._send_request("DELETE", "faults")
 
     def get_call_counts(self) -> dict[str, int]:
-        return TypeAdapter(dict[str, int]).validate_json(self._send("GET", "calls"))
+        return TypeAdapter(dict[str, int]).validate_json(self._send_request("GET", "calls"))
 
     def get_call_count(self, operation: str) -> int:
         return self.get_call_counts().get(operation, 0)
 
     def clear_call_counts(self) -> None:
-        self._send("DELETE", "calls")
+        self._send_request("DELETE", "calls")
 
     def revoke_tokens(self, login_id: str) -> None:
-        self._send("POST", "revoke", {"loginId": login_id})
+        self._send_request("POST", "revoke", {"loginId": login_id})
 
     def expire_tokens(self, login_id: str) -> None:
-        self._send("POST", "expire", {"loginId": login_id})
+        self._send_request("POST", "expire", {"loginId": login_id})
 
     def reset(self) -> None:
-        self._send("POST", "reset")
+        self._send_request("POST", "reset")
 
     def list_uploads(self) -> list[UploadReport]:
-        return TypeAdapter(list[UploadReport]).validate_json(self._send("GET", "uploads"))
+        return TypeAdapter(list[UploadReport]).validate_json(self._send_request("GET", "uploads"))
 
     def download_upload(self, upload_id: str) -> bytes:
-        return self._send("GET", f"uploads/{upload_id}")
+        return self._send_request("GET", f"uploads/{upload_id}")
 
     def submit_sign_in(self, authorize_url: str, login_id: str | None) -> str:
         """Choose `login_id` on the sign-in page, or Cancel for None. Return the redirect URL."""
@@ -53,6 +53,6 @@ class ControlClient:
         response = self._http_client.post(authorize_url, data=form, follow_redirects=False)
         return response.headers["Location"]
 
-    def _send(self, method: str, path: str, body: dict[str, Any] | None = None) -> bytes:
+    def _send_request(self, method: str, path: str, body: dict[str, Any] | None = None) -> bytes:
         response = self._http_client.request(method, f"{self._control_url}/{path}", json=body)
         return response.raise_for_status().content

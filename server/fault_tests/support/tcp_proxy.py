@@ -45,8 +45,10 @@ class TcpProxy(socketserver.ThreadingTCPServer):
                 return
             self._client_sockets.add(request)
         with socket.create_connection(self._target_address) as target_socket:
-            threading.Thread(target=_forward, args=(target_socket, request), daemon=True).start()
-            _forward(request, target_socket)
+            threading.Thread(
+                target=_forward_bytes, args=(target_socket, request), daemon=True
+            ).start()
+            _forward_bytes(request, target_socket)
         with self._lock:
             self._client_sockets.remove(request)
 
@@ -61,7 +63,7 @@ def run_tcp_proxy(target_address: tuple[str, int]) -> Iterator[TcpProxy]:
             proxy.shutdown()
 
 
-def _forward(source: socket.socket, destination: socket.socket) -> None:
+def _forward_bytes(source: socket.socket, destination: socket.socket) -> None:
     with suppress(OSError):
         while chunk := source.recv(CHUNK_SIZE_BYTES):
             destination.sendall(chunk)

@@ -93,5 +93,5 @@ def _revoke_grant(account: AccountSnapshot) -> None:
     try:
         call_as_account(account, connector.revoke_grant)
     except ConnectorError as error:
-        # The user can always remove an account, whatever the service answers.
+        # The user can always remove an account, whatever the service's response.
         logger.warning("grant_not_revoked", service=account.service, detail=error.detail)

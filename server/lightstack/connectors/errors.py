@@ -82,6 +82,10 @@ class StorageFullError(RequestRejectedError):
     default_message = "This account has no space left."
 
 
+class LinkFailedError(RequestRejectedError):
+    default_message = "Sign-in didn't finish. Try again."
+
+
 class InvalidPageTokenError(ConnectorError):
     default_message = "This list is out of date. Refresh it and try again."
 

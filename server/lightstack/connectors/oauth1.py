@@ -9,7 +9,7 @@ from authlib.oauth1 import ClientAuth
 
 from lightstack.connectors.errors import (
     LinkDeniedError,
-    RequestRejectedError,
+    LinkFailedError,
     ServiceMisconfiguredError,
     ServiceUnavailableError,
 )
@@ -78,7 +78,7 @@ class OAuth1Flow:
         response = self._post_signed(self._endpoints.access_token_url, auth)
         if response.is_client_error:
             detail = f"The access token was refused with HTTP {response.status_code}"
-            raise RequestRejectedError("Sign-in didn't finish. Try again.", detail=detail)
+            raise LinkFailedError(detail=detail)
         return _parse_token(response)
 
     def _post_signed(self, url: str, auth: ClientAuth) -> httpx2.Response:

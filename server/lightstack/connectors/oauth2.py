@@ -12,7 +12,7 @@ from authlib.oauth2.rfc6749.parameters import prepare_token_request
 
 from lightstack.connectors.errors import (
     LinkDeniedError,
-    RequestRejectedError,
+    LinkFailedError,
     ServiceMisconfiguredError,
     TokenRevokedError,
 )
@@ -26,7 +26,6 @@ from lightstack.connectors.http import (
 from lightstack.connectors.identity import Credentials, LinkCallback, LinkRequest
 from lightstack.connectors.protocols import ConnectorContext
 
-SIGN_IN_FAILED_MESSAGE = "Sign-in didn't finish. Try again."
 _TOKEN_REQUEST_HEADERS = {
     "Accept": "application/json",
     "Content-Type": "application/x-www-form-urlencoded",
@@ -41,7 +40,7 @@ class TokenRefresher(Protocol):
 
 @dataclass(frozen=True, kw_only=True)
 class OAuth2Provider:
-    """`revoked_grant_errors` are the token endpoint's `error` values for a dead refresh token.
+    """`revoked_grant_errors` are the token endpoint's `error` values for a revoked grant.
 
     `stored_fields` names the token response fields to keep in `Credentials.extra`.
     """
@@ -80,7 +79,7 @@ class OAuth2Flow:
     def exchange_code(self, callback: LinkCallback) -> Credentials:
         error = callback.parameters.get("error", "access_denied")
         if error != "access_denied":
-            raise RequestRejectedError(SIGN_IN_FAILED_MESSAGE, detail=f"error is {error[:80]!r}")
+            raise LinkFailedError(detail=f"error is {error[:80]!r}")
         if not callback.parameters.get("code"):
             raise LinkDeniedError(detail="The callback has no code")
         return self.exchange_grant(
@@ -97,7 +96,7 @@ class OAuth2Flow:
             raise ServiceMisconfiguredError(detail="The token endpoint refused the client secret")
         if "access_token" not in body:
             detail = f"The token endpoint refused grant_type {grant_type}"
-            raise RequestRejectedError(SIGN_IN_FAILED_MESSAGE, detail=detail)
+            raise LinkFailedError(detail=detail)
         return parse_credentials(body, self._provider.stored_fields)
 
     def _request_token(self, grant_type: str, parameters: Mapping[str, str]) -> JsonObject:

@@ -47,7 +47,7 @@ class StorageUploader:
 
 
 def list_candidate_names(file: UploadFile) -> list[str]:
-    """Every attempt tries the same names in turn, so a retry meets the copy that it stored.
+    """Every attempt tries the same names in turn, so a retry finds the copy that it stored.
 
     The last one derives from the content, which bounds the attempts however common the name is.
     """

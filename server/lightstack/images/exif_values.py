@@ -8,6 +8,9 @@ from numbers import Real
 
 from PIL.ExifTags import GPS
 
+# The EXIF orientations that swap width and height.
+TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
+
 _DATE_TIME_PATTERN = re.compile(r"(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)")
 _UTC_OFFSET_PATTERN = re.compile(r"[+-]\d\d:\d\d")
 

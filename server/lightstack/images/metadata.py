@@ -12,6 +12,7 @@ from PIL.ImageFile import ImageFile
 from lightstack.images.decoder import open_image
 from lightstack.images.errors import METADATA_ERRORS
 from lightstack.images.exif_values import (
+    TRANSPOSING_ORIENTATIONS,
     parse_coordinates,
     parse_date_time,
     parse_number,
@@ -19,8 +20,6 @@ from lightstack.images.exif_values import (
     parse_utc_offset,
 )
 from lightstack.images.keywords import read_keywords
-
-_TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
 
 Tags = Mapping[int, object]
 
@@ -87,7 +86,7 @@ def _get_displayed_size(image: Image.Image, tags: Tags) -> tuple[int, int]:
     # Pillow reports a TIFF's size with its orientation applied. pillow-heif does the same for
     # HEIC, and resets the tag.
     is_oriented = isinstance(image, TiffImagePlugin.TiffImageFile)
-    if not is_oriented and tags.get(Base.Orientation) in _TRANSPOSING_ORIENTATIONS:
+    if not is_oriented and tags.get(Base.Orientation) in TRANSPOSING_ORIENTATIONS:
         return image.height, image.width
     return image.size
 

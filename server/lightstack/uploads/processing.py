@@ -79,8 +79,8 @@ def _advance_upload(attempt: Attempt) -> None:
             remove_staged_file(lease.upload.staged_name)
             run_pending_steps(attempt, photo_id)
     except UploadCancelledError:
-        has_looked = isinstance(attempt.uploader, UploadFinder)
-        lease.finish("cancelled", notices=[] if has_looked else [UNKNOWN_OUTCOME_NOTICE])
+        is_outcome_known = isinstance(attempt.uploader, UploadFinder)
+        lease.finish("cancelled", notices=[] if is_outcome_known else [UNKNOWN_OUTCOME_NOTICE])
         return
     invalidate_account(attempt.load_account())
     lease.finish("done")

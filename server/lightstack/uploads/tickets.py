@@ -55,7 +55,7 @@ def lock_upload(session: Session, account_id: str, ticket: str) -> Upload:
 
 
 def cancel_upload(account_id: str, ticket: str) -> Upload:
-    """An upload that may have reached its service stays `processing` until a worker has looked."""
+    """An upload with an unknown outcome stays `processing` until a worker has checked it."""
     with begin_transaction() as session:
         # The file of an unknown ticket may still be on its way; this row makes it arrive cancelled.
         new_row = insert(Upload).values(account_id=account_id, ticket=ticket, state="cancelled")
@@ -64,8 +64,8 @@ def cancel_upload(account_id: str, ticket: str) -> Upload:
         staged_name = upload.staged_name
         upload.is_cancel_requested = True
         if upload.state == "processing" and upload.is_send_started:
-            soon = func.now() + timedelta(seconds=get_settings().upload_retry_seconds)
-            upload.next_attempt_at = func.least(Upload.next_attempt_at, soon)
+            latest_attempt_at = func.now() + timedelta(seconds=get_settings().upload_retry_seconds)
+            upload.next_attempt_at = func.least(Upload.next_attempt_at, latest_attempt_at)
         elif upload.state in ("processing", "failed"):
             _mark_cancelled(upload)
     if upload.state == "cancelled":

@@ -93,7 +93,7 @@ ACCOUNT_OPERATIONS = [item for item in OPERATIONS if str(item) not in SIGN_IN_OP
 
 
 @pytest.fixture
-def intruder(link_account: LinkAccount, owner: AccountClient) -> AccountClient:
+def other_account(link_account: LinkAccount, owner: AccountClient) -> AccountClient:
     """Another account on the owner's own device, which is as close as another account gets."""
     return link_account("flickr", SECONDARY_LOGIN_ID, same_device_as=owner)
 
@@ -104,7 +104,7 @@ def fill_cache(operation: Operation, owner: AccountClient) -> None:
         operation.send(owner, owner.id)
 
 
-def assert_nothing_crossed_over(response: TestResponse, owner: AccountClient) -> None:
+def assert_owner_is_isolated(response: TestResponse, owner: AccountClient) -> None:
     assert response.status_code < 500
     assert [value for value in (owner.id, *PRIVATE_VALUES) if value in response.text] == []
     assert owner.get_json(f"/uploads/{TICKET}")["state"] == "processing"
@@ -132,14 +132,14 @@ def test_owner_can_read_the_private_values(owner: AccountClient) -> None:
 
 @pytest.mark.parametrize("operation", ACCOUNT_OPERATIONS, ids=str)
 def test_account_is_refused_without_its_own_token(
-    operation: Operation, owner: AccountClient, intruder: AccountClient
+    operation: Operation, owner: AccountClient, other_account: AccountClient
 ) -> None:
     fill_cache(operation, owner)
     unsigned_token = owner.token.rpartition(".")[0] + "."
 
     statuses = [
         operation.send(replace(owner, token=token), owner.id).status_code
-        for token in ("", "not-a-token", unsigned_token, intruder.token)
+        for token in ("", "not-a-token", unsigned_token, other_account.token)
     ]
 
     assert statuses == [401] * 4
@@ -147,12 +147,12 @@ def test_account_is_refused_without_its_own_token(
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 def test_guest_and_other_account_reach_nothing_of_the_owner(
-    operation: Operation, owner: AccountClient, intruder: AccountClient
+    operation: Operation, owner: AccountClient, other_account: AccountClient
 ) -> None:
     fill_cache(operation, owner)
 
-    assert_nothing_crossed_over(operation.send(intruder, owner.id, as_guest=True), owner)
-    assert_nothing_crossed_over(operation.send(intruder, owner.id), owner)
+    assert_owner_is_isolated(operation.send(other_account, owner.id, as_guest=True), owner)
+    assert_owner_is_isolated(operation.send(other_account, owner.id), owner)
 
 
 @pytest.mark.parametrize("operation", ACCOUNT_OPERATIONS, ids=str)

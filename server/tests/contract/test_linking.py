@@ -49,7 +49,7 @@ def test_two_logins_have_separate_photos(
 
 
 @refreshing_services
-def test_an_expired_token_is_refreshed_unnoticed(library: Library) -> None:
+def test_an_expired_token_is_refreshed_automatically(library: Library) -> None:
     for _ in range(2):
         library.control.expire_tokens(library.login_id)
         assert library.list_photos()

@@ -11,7 +11,7 @@ def connect_socket(app: Flask, auth: object) -> SocketIOTestClient:
     return app.extensions["socketio"].test_client(app, auth=auth)
 
 
-def test_owner_is_told_that_the_ticket_changed(
+def test_owner_receives_the_ticket_changed_event(
     app: Flask, uploads: UploadClient, owner: AccountClient
 ) -> None:
     socket = connect_socket(app, {"account": owner.id, "token": owner.token})
@@ -22,7 +22,7 @@ def test_owner_is_told_that_the_ticket_changed(
     assert events == [("ticket_changed", [{"ticket": "job-1"}])]
 
 
-def test_other_accounts_are_not_told(
+def test_other_accounts_receive_no_event(
     app: Flask, uploads: UploadClient, link_account: LinkAccount
 ) -> None:
     other_account = link_account("flickr", SECONDARY_LOGIN_ID)

@@ -38,7 +38,7 @@ def test_one_of_several_workers_gets_the_lease(app: Flask, uploads: UploadClient
 
 
 @pytest.mark.usefixtures("lease")
-def test_upload_of_a_dead_worker_finishes_once_its_lease_expires(
+def test_upload_of_a_crashed_worker_finishes_once_its_lease_expires(
     app: Flask, flickr: ControlClient
 ) -> None:
     assert run_due_attempts(app) == 0

@@ -93,7 +93,7 @@ def test_rate_limit_delays_without_counting_an_attempt(
     assert upload.next_attempt_at >= started_at + timedelta(seconds=60)
 
 
-def test_lasting_outage_fails_the_upload(
+def test_persistent_outage_fails_the_upload(
     uploads: UploadClient, flickr: ControlClient, settings: Settings
 ) -> None:
     flickr.add_fault(Fault(kind="status", operation="upload", count=None))

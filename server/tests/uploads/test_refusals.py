@@ -119,7 +119,7 @@ def test_staged_limit_holds_uploads_until_earlier_ones_finish(
     assert uploads.post().status_code == 200
 
 
-def test_full_disk_gives_503_until_there_is_room(
+def test_full_disk_gives_503_until_space_is_freed(
     uploads: UploadClient, settings: Settings, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     def fail_to_sync(_descriptor: int) -> None:

@@ -56,7 +56,7 @@ class FlickrSimulator(Simulator):
         self._oauth = OAuth1Server(context, "Flickr")
         for path, endpoint, view in (
             ("oauth/request_token", "request_token", self._oauth.issue_request_token),
-            ("oauth/authorize", "sign_in", self._authorize),
+            ("oauth/authorize", "sign_in", self._handle_sign_in),
             ("oauth/access_token", "access_token", self._issue_access_token),
             ("rest/", "rest", self._call_method),
             ("upload/", "upload", self._upload_photo),
@@ -113,7 +113,7 @@ class FlickrSimulator(Simulator):
             "groupIds": [group.nsid for group in self._library.list_groups_containing(photo.id)],
         }
 
-    def _authorize(self) -> BaseResponse:
+    def _handle_sign_in(self) -> BaseResponse:
         permission = request.args.get("perms")
         if permission not in PERMISSIONS:
             abort(400, "Flickr doesn't recognise the permission set.")

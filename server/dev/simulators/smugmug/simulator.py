@@ -27,7 +27,7 @@ class SmugMugSimulator(Simulator):
         add_rule = self.blueprint.add_url_rule
         for name, endpoint, view in (
             ("getRequestToken", "request_token", self._oauth.issue_request_token),
-            ("authorize", "sign_in", self._authorize),
+            ("authorize", "sign_in", self._handle_sign_in),
             ("getAccessToken", "access_token", self._issue_access_token),
         ):
             add_rule(f"{OAUTH_PATH}/{name}", endpoint, view, methods=["GET", "POST"])
@@ -65,7 +65,7 @@ class SmugMugSimulator(Simulator):
             "albumIds": [image.album_key],
         }
 
-    def _authorize(self) -> BaseResponse:
+    def _handle_sign_in(self) -> BaseResponse:
         access = request.args.get("Access", "Public")
         permissions = request.args.get("Permissions", "Read")
         return self._oauth.authorize_request_token(f"{access} {permissions}")

@@ -16,21 +16,21 @@ class FileControlClient:
         self._login_id = login_id
 
     def write_file(self, path: str, content: bytes) -> None:
-        self._send("PUT", "files", {"path": path}, content)
+        self._send_request("PUT", "files", {"path": path}, content)
 
     def delete_path(self, path: str) -> None:
-        self._send("DELETE", "files", {"path": path})
+        self._send_request("DELETE", "files", {"path": path})
 
     def move_path(self, path: str, new_path: str) -> None:
-        self._send("POST", "files/move", {"path": path, "newPath": new_path})
+        self._send_request("POST", "files/move", {"path": path, "newPath": new_path})
 
     def seed_files(self, file_count: int) -> None:
-        self._send("POST", "files/seed", {"fileCount": str(file_count)})
+        self._send_request("POST", "files/seed", {"fileCount": str(file_count)})
 
     def expire_cursors(self) -> None:
-        self._send("POST", "expire-cursors", {})
+        self._send_request("POST", "expire-cursors", {})
 
-    def _send(
+    def _send_request(
         self, method: str, route: str, parameters: dict[str, str], content: bytes | None = None
     ) -> None:
         self._http_client.request(

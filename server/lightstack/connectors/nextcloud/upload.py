@@ -21,7 +21,7 @@ class NextcloudUploader:
     def store_file(self, request: UploadRequest) -> StoredFile:
         file = request.file
         path = str(PurePosixPath(request.destination_id or ROOT_PATH, file.name))
-        # Looking first avoids sending the whole file only to have it refused.
+        # Checking the path first avoids sending the whole file only to have it refused.
         with suppress(NotFoundError):
             return self._match_existing_file(path, file)
         try:

@@ -12,9 +12,7 @@ from lightstack.connectors.storage import (
     is_photo_name,
 )
 from lightstack.connectors.values import parse_coordinates
-from lightstack.images.exif_values import parse_date_time
-
-_TRANSPOSING_ORIENTATIONS = (5, 6, 7, 8)
+from lightstack.images.exif_values import TRANSPOSING_ORIENTATIONS, parse_date_time
 
 
 @translate_parse_errors()
@@ -39,7 +37,7 @@ def parse_delta_page(body: JsonObject) -> ChangePage:
 def parse_file(item: JsonObject) -> RemoteFile:
     image, photo, location = (item.get(facet) or {} for facet in ("image", "photo", "location"))
     width, height = image.get("width"), image.get("height")
-    if photo.get("orientation") in _TRANSPOSING_ORIENTATIONS:
+    if photo.get("orientation") in TRANSPOSING_ORIENTATIONS:
         width, height = height, width
     return RemoteFile(
         remote_id=item["id"],

@@ -6,7 +6,7 @@ from pathlib import Path
 
 from lightstack.connectors.capabilities import ServiceInfo
 from lightstack.connectors.directory_scan import ScanCursor, scan_directories
-from lightstack.connectors.errors import RequestRejectedError
+from lightstack.connectors.errors import LinkFailedError, RequestRejectedError
 from lightstack.connectors.identity import (
     Credentials,
     LinkCallback,
@@ -14,7 +14,7 @@ from lightstack.connectors.identity import (
     RemoteAccount,
     RemoteIdentity,
 )
-from lightstack.connectors.oauth2 import SIGN_IN_FAILED_MESSAGE, OAuth2Flow, OAuth2Provider
+from lightstack.connectors.oauth2 import OAuth2Flow, OAuth2Provider
 from lightstack.connectors.pcloud import parsers
 from lightstack.connectors.pcloud.client import ROOT_ID, US_HOSTNAME, PCloudClient, PCloudEndpoints
 from lightstack.connectors.pcloud.upload import PCloudUploader
@@ -55,7 +55,7 @@ class PCloudConnector:
         # The value comes from the browser, and that host receives the client secret.
         if hostname not in self._endpoints.api_urls:
             detail = f"hostname {hostname[:80]!r} is not a pCloud API host"
-            raise RequestRejectedError(SIGN_IN_FAILED_MESSAGE, detail=detail)
+            raise LinkFailedError(detail=detail)
         credentials = self._create_flow(hostname).exchange_code(callback)
         credentials = replace(credentials, extra={"hostname": hostname})
         body = self._create_client(credentials).call("userinfo")

@@ -60,7 +60,9 @@ class SmugMugClient:
 
     def get_json(self, uri: str, **parameters: str | int) -> JsonObject:
         query = f"?{urlencode(parameters)}" if parameters else ""
-        return parse_json_object(self._send("GET", f"{self._endpoints.api_url}{uri}{query}"))
+        return parse_json_object(
+            self._send_request("GET", f"{self._endpoints.api_url}{uri}{query}")
+        )
 
     def get_page(self, uri: str, page: PageRequest, *, expand: str) -> JsonObject:
         """The page token is the one-based index of the page's first item."""
@@ -75,11 +77,13 @@ class SmugMugClient:
             start = parse_next_start(body)
 
     def send_json(self, method: str, uri: str, body: JsonObject) -> JsonObject:
-        return parse_json_object(self._send(method, f"{self._endpoints.api_url}{uri}", body))
+        return parse_json_object(
+            self._send_request(method, f"{self._endpoints.api_url}{uri}", body)
+        )
 
     def download_image(self, url: str, output_path: Path) -> None:
         trusted_url = require_trusted_url(url, self._endpoints.trusted_urls)
-        save_response(self._send("GET", trusted_url, stream=True), output_path)
+        save_response(self._send_request("GET", trusted_url, stream=True), output_path)
 
     def upload_file(self, file: UploadFile, headers: Mapping[str, bytes]) -> JsonObject:
         url, http_client = self._endpoints.upload_url, self._context.http_client
@@ -95,7 +99,7 @@ class SmugMugClient:
         raise_for_error(response)
         return parse_json_object(response)
 
-    def _send(
+    def _send_request(
         self, method: str, url: str, body: JsonObject | None = None, *, stream: bool = False
     ) -> httpx2.Response:
         """Follow redirects here, because each request needs a signature of its own."""

@@ -58,7 +58,7 @@ class SmugMugUploader:
         """A header cannot carry line breaks or long text. SmugMug renders captions as HTML."""
         fields = {
             "Caption": html.escape(request.caption, quote=False),
-            "KeywordArray": request.merge_tags_with_keywords(),
+            "KeywordArray": request.merge_tags_with_keywords() if request.tags else [],
         }
         if changes := {name: value for name, value in fields.items() if value}:
             self._patch_image(account, photo_id, changes)

@@ -38,7 +38,7 @@ def list_changes(app: Flask, account: AccountClient, cursor: str | None) -> Chan
     return connector.list_changes(get_remote_account(app, account), cursor)
 
 
-def test_simulator_sets_a_session_cookie_and_notices_its_return(
+def test_simulator_sets_a_session_cookie_and_counts_requests_with_it(
     app: Flask, link_account: LinkAccount, nextcloud: ControlClient, simulator_url: str
 ) -> None:
     token = get_remote_account(app, link_account("nextcloud")).credentials.access_token
