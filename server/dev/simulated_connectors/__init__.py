@@ -3,7 +3,6 @@
 Each `<service>.py` defines `create_connector(context, url)`, where `url` is its simulator's.
 """
 
-import pkgutil
 from functools import partial
 from importlib import import_module
 from typing import get_args
@@ -15,11 +14,9 @@ from lightstack.registry import ConnectorDefinition
 
 
 def define_simulated_connectors(simulator_url: str) -> dict[Service, ConnectorDefinition]:
-    module_names = {module.name for module in pkgutil.iter_modules(__path__)}
     return {
         service: _define_connector(service, f"{simulator_url}/{service}")
         for service in get_args(Service)
-        if service in module_names
     }
 
 
