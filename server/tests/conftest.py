@@ -19,7 +19,7 @@ from flask_migrate import upgrade
 from hypothesis import settings as hypothesis_settings
 
 from dev.backends import create_memory_backends
-from dev.database import DEFAULT_DATABASE_URL, drop_database, ensure_database, replace_database_name
+from dev.production.topology import create_temporary_database, get_database_server_url
 from dev.simulated_connectors import define_simulated_connectors
 from dev.simulators.control_client import ControlClient
 from dev.simulators.logins import PRIMARY_LOGIN_ID
@@ -35,6 +35,9 @@ from tests.support.api_client import (
     read_json,
     start_sign_in,
 )
+from tests.support.libraries import open_library
+
+__all__ = ["open_library"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -56,15 +59,12 @@ def build_settings(database_url: str, directory: Path, **overrides: object) -> S
 @pytest.fixture(scope="session")
 def database_url(tmp_path_factory: pytest.TempPathFactory) -> Iterator[str]:
     """A migrated database for this pytest process only."""
-    server_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-    url = replace_database_name(server_url, f"lightstack_test_{uuid.uuid4().hex}")
-    ensure_database(url)
-    settings = build_settings(url, tmp_path_factory.mktemp("migration"))
-    with create_app(settings, create_memory_backends(), {}).app_context():
-        upgrade()
-        db.engine.dispose()
-    yield url
-    drop_database(url)
+    with create_temporary_database(get_database_server_url()) as url:
+        settings = build_settings(url, tmp_path_factory.mktemp("migration"))
+        with create_app(settings, create_memory_backends(), {}).app_context():
+            upgrade()
+            db.engine.dispose()
+        yield url
 
 
 @pytest.fixture(scope="session")

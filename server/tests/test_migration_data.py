@@ -10,9 +10,7 @@ from sqlalchemy import MetaData, select
 
 from lightstack.extensions import MIGRATIONS_DIRECTORY, db
 from tests.support.image_files import build_image
-from tests.support.libraries import Library, OpenLibrary, open_library
-
-__all__ = ["open_library"]
+from tests.support.libraries import Library, OpenLibrary
 
 Rows = dict[str, list[dict[str, object]]]
 

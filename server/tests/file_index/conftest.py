@@ -1,9 +1,7 @@
 import pytest
 
 from dev.simulators.logins import EMPTY_LOGIN_ID
-from tests.support.libraries import Library, OpenLibrary, open_library
-
-__all__ = ["open_library"]
+from tests.support.libraries import Library, OpenLibrary
 
 
 @pytest.fixture

@@ -1,3 +1,0 @@
-from tests.support.libraries import open_library
-
-__all__ = ["open_library"]
