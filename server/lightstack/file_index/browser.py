@@ -76,7 +76,7 @@ class FileIndexBrowser:
                 details.photo, tags=metadata.keywords, taken_at_offset=metadata.taken_at_offset
             ),
             camera=camera,
-            exif=records.create_exif(file, camera),
+            exif=records.create_exif(file, camera, metadata.comment),
         )
 
     def _list_photos(

@@ -77,7 +77,7 @@ def create_camera(metadata: ImageMetadata) -> Camera:
     )
 
 
-def create_exif(file: RemoteFile, camera: Camera) -> dict[str, str]:
+def create_exif(file: RemoteFile, camera: Camera, comment: str | None = None) -> dict[str, str]:
     values = {
         "File name": file.name,
         "Camera": camera.model,
@@ -86,6 +86,7 @@ def create_exif(file: RemoteFile, camera: Camera) -> dict[str, str]:
         "Exposure": camera.shutter,
         "ISO": camera.iso,
         "Focal length": camera.focal_length,
+        "Comment": comment,
     }
     return {label: value for label, value in values.items() if value}
 

@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from datetime import datetime
 from numbers import Real
 
+from piexif.helper import UserComment
 from PIL.ExifTags import GPS
 
 # The EXIF orientations that swap width and height.
@@ -19,6 +20,16 @@ def parse_text(value: object) -> str | None:
     if not isinstance(value, str):
         return None
     return value.partition("\x00")[0].strip() or None
+
+
+def parse_user_comment(value: object) -> str | None:
+    """EXIF does not fix the byte order of a UTF-16 comment, so such a comment is not read."""
+    if not isinstance(value, bytes) or value.startswith(b"UNICODE"):
+        return None
+    try:
+        return parse_text(UserComment.load(value))
+    except ValueError:
+        return None
 
 
 def parse_number(value: object) -> float | None:

@@ -17,6 +17,7 @@ from lightstack.images.exif_values import (
     parse_date_time,
     parse_number,
     parse_text,
+    parse_user_comment,
     parse_utc_offset,
 )
 from lightstack.images.keywords import read_keywords
@@ -37,6 +38,7 @@ class ImageMetadata:
     may_contain_location: bool = True
     """False only when no other reader could find a location in the file either."""
     keywords: tuple[str, ...] = ()
+    comment: str | None = None
     make: str | None = None
     model: str | None = None
     lens: str | None = None
@@ -72,6 +74,7 @@ def _build_metadata(image: ImageFile, tags: Tags, gps_tags: Tags) -> ImageMetada
         lon=lon,
         may_contain_location=_may_contain_location(image, tags),
         keywords=read_keywords(image),
+        comment=parse_user_comment(tags.get(Base.UserComment)),
         make=parse_text(tags.get(Base.Make)),
         model=parse_text(tags.get(Base.Model)),
         lens=parse_text(tags.get(Base.LensModel)),

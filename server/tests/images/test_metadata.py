@@ -1,10 +1,12 @@
 from pathlib import Path
 
+import piexif
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from PIL.ExifTags import Base
 
-from lightstack.images.exif_values import parse_date_time
+from lightstack.images.exif_values import parse_date_time, parse_user_comment
 from lightstack.images.metadata import ImageMetadata, read_metadata
 from tests.support.image_files import build_exif, build_image
 
@@ -87,3 +89,14 @@ def test_damaged_exif_never_raises(
     metadata = read_content(tmp_path_factory.mktemp("exif"), build_image(exif=damaged_exif))
 
     assert {metadata.width, metadata.height} == {96, 64}
+
+
+def test_user_comment_loses_its_character_code_and_padding(tmp_path: Path) -> None:
+    exif = piexif.dump({"Exif": {Base.UserComment: b"ASCII\0\0\0Low tide      "}})
+
+    assert read_content(tmp_path, build_image(exif=exif)).comment == "Low tide"
+
+
+@pytest.mark.parametrize("value", [b"ASCII\0\0\0   ", bytes(16), b"UNICODE\0h\0i\0", b"", 7])
+def test_blank_or_ambiguous_user_comment_is_absent(value: object) -> None:
+    assert parse_user_comment(value) is None
