@@ -48,7 +48,7 @@ def send_request(
 
 def raise_for_outage(response: httpx2.Response) -> None:
     """Raise for 429 and 5xx, which mean the same on every service."""
-    detail = f"{response.request.url.host} answered HTTP {response.status_code}"
+    detail = f"{response.request.url.host} returned HTTP {response.status_code}"
     if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
         raise RateLimitedError(detail=detail, retry_after_seconds=parse_retry_after(response))
     if response.is_server_error:

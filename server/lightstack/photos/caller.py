@@ -63,7 +63,7 @@ class Caller:
         self.ensure_declared(self.capabilities.public_browsing, "owner")
         return self.parse_id(owner)
 
-    def respond(self, schema: Schema, query: ReadQuery, read: Read) -> Response:
+    def build_response(self, schema: Schema, query: ReadQuery, read: Read) -> Response:
         return Response(self.read_body(schema, query, read), mimetype="application/json")
 
     def read_body(self, schema: Schema, query: ReadQuery, read: Read) -> bytes:
@@ -81,7 +81,7 @@ class Caller:
         cache_request = build_cache_request(service, self.account, resource, refresh=query.refresh)
         return get_runtime().response_cache.get_or_fetch(cache_request, fetch_body)
 
-    def write(self, operation: Callable[[RemoteAccount], ValueT]) -> ValueT:
+    def run_write(self, operation: Callable[[RemoteAccount], ValueT]) -> ValueT:
         account = require_signed_in(self.account)
         try:
             with alert_operator_on_failure(account.service):

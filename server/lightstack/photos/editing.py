@@ -39,7 +39,7 @@ def edit_photo(caller: Caller, photo_id: str, body: dict[str, Any]) -> dict[str,
     if not photo["isOwn"]:
         raise ApiError(HTTPStatus.FORBIDDEN, "forbidden", "You can only edit your own photos.")
     try:
-        outcome = caller.write(
+        outcome = caller.run_write(
             lambda account: editor.edit_photo(account, photo["remoteId"], changes)
         )
     finally:

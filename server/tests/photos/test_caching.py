@@ -54,7 +54,7 @@ def test_concurrent_guests_share_one_failure(client: FlaskClient, flickr: Contro
     assert flickr.get_call_count(EXPLORE_METHOD) == 1
 
 
-def test_guest_refresh_reuses_a_young_entry(client: FlaskClient, flickr: ControlClient) -> None:
+def test_guest_refresh_reuses_a_recent_entry(client: FlaskClient, flickr: ControlClient) -> None:
     client.get(EXPLORE_PATH)
     client.get(f"{EXPLORE_PATH}&refresh=true")
 

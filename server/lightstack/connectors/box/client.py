@@ -63,7 +63,7 @@ def raise_for_error(response: httpx2.Response) -> NoReturn:
     raise_for_outage(response)
     body = parse_error_body(response)
     code = str(body.get("code"))
-    detail = f"Box answered HTTP {response.status_code} with code {code}"
+    detail = f"Box returned HTTP {response.status_code} with code {code}"
     if code == "item_name_in_use":
         raise ItemNameInUseError(parse_conflicting_item(body), detail)
     if code == "file_size_limit_exceeded":

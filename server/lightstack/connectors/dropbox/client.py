@@ -80,7 +80,7 @@ class DropboxClient:
 def raise_for_error(response: httpx2.Response) -> NoReturn:
     raise_for_outage(response)
     tags = collect_error_tags(parse_error_body(response).get("error"))
-    detail = f"Dropbox answered HTTP {response.status_code} with {'/'.join(tags)}"
+    detail = f"Dropbox returned HTTP {response.status_code} with {'/'.join(tags)}"
     for tag, error_type in _ERRORS_BY_TAG.items():
         if tag in tags:
             raise error_type(detail=detail)

@@ -36,16 +36,16 @@ class FlickrClient:
         request = self.context.http_client.build_request(
             "GET", f"{self.endpoints.rest_url}?{urlencode(fields)}"
         )
-        return self._send(method, account, request, form_fields=None)
+        return self._send_call(method, account, request, form_fields=None)
 
     def write(self, method: str, account: RemoteAccount, /, **parameters: Parameter) -> JsonObject:
         fields = _build_fields(method, parameters)
         request = self.context.http_client.build_request(
             "POST", self.endpoints.rest_url, data=fields
         )
-        return self._send(method, account, request, form_fields=fields)
+        return self._send_call(method, account, request, form_fields=fields)
 
-    def _send(
+    def _send_call(
         self,
         method: str,
         account: RemoteAccount | None,

@@ -50,7 +50,7 @@ def raise_for_http_error(response: httpx2.Response) -> None:
     if response.is_success:
         return
     problem = parse_qs(response.text).get("oauth_problem", [""])[0]
-    detail = f"Flickr answered HTTP {response.status_code} with oauth_problem={problem[:40]}"
+    detail = f"Flickr returned HTTP {response.status_code} with oauth_problem={problem[:40]}"
     if problem == "token_rejected":
         raise TokenRevokedError(detail=detail)
     if problem:

@@ -5,7 +5,6 @@ account's newest photos are searched for that tag; once the photo id is recorded
 """
 
 import re
-from collections.abc import Sequence
 from datetime import timedelta
 from pathlib import PurePosixPath
 from xml.etree.ElementTree import Element
@@ -87,7 +86,7 @@ class FlickrUploading(FlickrClientMixin):
 
     def finish_upload(self, account: RemoteAccount, photo_id: str, request: UploadRequest) -> None:
         # setTags replaces the whole list, including the keywords that Flickr read from the file.
-        tags = _merge_tags(request.tags, request.embedded_keywords)
+        tags = request.merge_tags_with_keywords()[:MAX_TAG_COUNT]
         self.client.write("photos.setTags", account, photo_id=photo_id, tags=format_tags(tags))
         if request.taken_at is not None and not request.is_taken_at_in_file:
             date_taken = request.taken_at.isoformat(sep=" ", timespec="seconds")
@@ -122,7 +121,7 @@ def _create_upload_error(code: int) -> ConnectorError:
 
 
 def _build_upload_fields(request: UploadRequest) -> dict[str, str]:
-    # With a full tag list, the last tag gives way to the marker until `finish_upload`.
+    # With a full tag list, the marker replaces the last tag until `finish_upload`.
     tags = [MARKER_TAG_PREFIX + request.marker, *request.tags][:MAX_TAG_COUNT]
     # Flickr titles an untitled photo from the file's metadata, or else from the name that it got.
     is_renamed = _get_wire_name(request) != request.file.name
@@ -140,9 +139,3 @@ def _get_wire_name(request: UploadRequest) -> str:
     """Flickr refuses the signature of a request whose file name is not ASCII."""
     name = request.file.name
     return name if _PLAIN_FILE_NAME.fullmatch(name) else f"photo{PurePosixPath(name).suffix}"
-
-
-def _merge_tags(tags: Sequence[str], keywords: Sequence[str]) -> list[str]:
-    folded_tags = {tag.casefold() for tag in tags}
-    new_keywords = [keyword for keyword in keywords if keyword.casefold() not in folded_tags]
-    return [*tags, *new_keywords][:MAX_TAG_COUNT]

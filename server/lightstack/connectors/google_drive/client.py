@@ -56,7 +56,7 @@ class GoogleDriveEndpoints:
 def raise_for_error(response: httpx2.Response) -> NoReturn:
     raise_for_outage(response)
     reason = parse_error_reason(parse_error_body(response))
-    detail = f"Google Drive answered HTTP {response.status_code} with reason {reason!r}"
+    detail = f"Google Drive returned HTTP {response.status_code} with reason {reason!r}"
     if reason in _RATE_LIMIT_REASONS:
         raise RateLimitedError(detail=detail, retry_after_seconds=parse_retry_after(response))
     error_type = _ERRORS_BY_REASON.get(reason) or _ERRORS_BY_STATUS.get(response.status_code)

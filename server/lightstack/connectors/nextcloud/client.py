@@ -124,7 +124,7 @@ def call_ocs(
 
 def raise_for_error(response: httpx2.Response) -> NoReturn:
     status = response.status_code
-    detail = f"Nextcloud answered HTTP {status}"
+    detail = f"Nextcloud returned HTTP {status}"
     if status in _ERRORS_BY_STATUS:
         raise _ERRORS_BY_STATUS[status](detail=detail)
     if status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:

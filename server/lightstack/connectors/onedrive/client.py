@@ -50,7 +50,7 @@ class OneDriveEndpoints:
 
 
 def raise_for_error(response: httpx2.Response) -> NoReturn:
-    detail = f"OneDrive answered HTTP {response.status_code}"
+    detail = f"OneDrive returned HTTP {response.status_code}"
     if response.status_code in _ERRORS_BY_STATUS:
         raise _ERRORS_BY_STATUS[response.status_code](detail=detail)
     if response.status_code in _THROTTLING_STATUSES and "Retry-After" in response.headers:

@@ -124,4 +124,4 @@ def _parse_result(response: httpx2.Response) -> JsonObject:
 
 def _raise_for_http_error(response: httpx2.Response) -> NoReturn:
     raise_for_outage(response)
-    raise ServiceUnavailableError(detail=f"pCloud answered HTTP {response.status_code}")
+    raise ServiceUnavailableError(detail=f"pCloud returned HTTP {response.status_code}")

@@ -136,7 +136,7 @@ def raise_for_error(response: httpx2.Response) -> None:
         return
     message = str(parse_error_body(response).get("Message", ""))
     # What follows `&` can be the signature base string, which contains the token.
-    detail = f"SmugMug answered HTTP {response.status_code}: {message.partition('&')[0][:80]}"
+    detail = f"SmugMug returned HTTP {response.status_code}: {message.partition('&')[0][:80]}"
     if message.startswith("oauth_problem=token_rejected"):
         raise TokenRevokedError(detail=detail)
     if message.startswith("oauth_problem="):

@@ -22,7 +22,7 @@ def list_albums(query: ReadQuery) -> Response:
     caller = identify_caller()
     browser = caller.get_tab_role(AlbumBrowser, "albums")
     owner_id = caller.parse_owner(query.owner)
-    return caller.respond(
+    return caller.build_response(
         album_page_schema,
         query,
         lambda account: browser.list_albums(account, owner_id, query.page_request),
@@ -37,7 +37,9 @@ def get_album(query: ReadQuery, id: str) -> Response:
     caller = identify_caller()
     browser = caller.get_tab_role(AlbumBrowser, "albums")
     album_id = caller.parse_id(id)
-    return caller.respond(album_schema, query, lambda account: browser.get_album(account, album_id))
+    return caller.build_response(
+        album_schema, query, lambda account: browser.get_album(account, album_id)
+    )
 
 
 @blueprint.get("/albums/<id>/photos")
@@ -48,7 +50,7 @@ def list_album_photos(query: ReadQuery, id: str) -> Response:
     caller = identify_caller()
     browser = caller.get_tab_role(AlbumBrowser, "albums")
     album_id = caller.parse_id(id)
-    return caller.respond(
+    return caller.build_response(
         photo_page_schema,
         query,
         lambda account: browser.list_album_photos(account, album_id, query.page_request),

@@ -23,11 +23,11 @@ def list_groups(query: ReadQuery) -> Response:
     browser = caller.get_tab_role(GroupBrowser, "groups")
     page = query.page_request
     if text := query.q.strip():
-        return caller.respond(
+        return caller.build_response(
             group_page_schema, query, lambda account: browser.search_groups(account, text, page)
         )
     owner_id = caller.parse_owner(query.owner)
-    return caller.respond(
+    return caller.build_response(
         group_page_schema, query, lambda account: browser.list_groups(account, owner_id, page)
     )
 
@@ -40,7 +40,9 @@ def get_group(query: ReadQuery, id: str) -> Response:
     caller = identify_caller()
     browser = caller.get_tab_role(GroupBrowser, "groups")
     group_id = caller.parse_id(id)
-    return caller.respond(group_schema, query, lambda account: browser.get_group(account, group_id))
+    return caller.build_response(
+        group_schema, query, lambda account: browser.get_group(account, group_id)
+    )
 
 
 @blueprint.get("/groups/<id>/photos")
@@ -51,7 +53,7 @@ def list_group_photos(query: ReadQuery, id: str) -> Response:
     caller = identify_caller()
     browser = caller.get_tab_role(GroupBrowser, "groups")
     group_id = caller.parse_id(id)
-    return caller.respond(
+    return caller.build_response(
         photo_page_schema,
         query,
         lambda account: browser.list_group_photos(account, group_id, query.page_request),

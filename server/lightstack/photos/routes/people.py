@@ -20,7 +20,7 @@ def list_contacts(query: ReadQuery) -> Response:
     """List the account's contacts."""
     caller = identify_caller()
     browser = caller.get_tab_role(ContactBrowser, "contacts")
-    return caller.respond(
+    return caller.build_response(
         contact_page_schema,
         query,
         lambda account: browser.list_contacts(require_signed_in(account), query.page_request),
@@ -35,6 +35,6 @@ def get_person(query: ReadQuery, id: str) -> Response:
     caller = identify_caller()
     browser = caller.get_role(PublicBrowser, caller.capabilities.public_browsing)
     person_id = caller.parse_id(id)
-    return caller.respond(
+    return caller.build_response(
         person_schema, query, lambda account: browser.get_person(account, person_id)
     )

@@ -24,7 +24,7 @@ photo_page_schema = schemas.PhotoPageSchema()
 def list_photos(query: ReadQuery) -> Response:
     """List the photos of a tab."""
     caller = identify_caller()
-    return caller.respond(photo_page_schema, query, _select_tab_read(caller, query))
+    return caller.build_response(photo_page_schema, query, _select_tab_read(caller, query))
 
 
 @blueprint.get("/search")
@@ -35,7 +35,7 @@ def search_photos(query: ReadQuery) -> Response:
     caller = identify_caller()
     searcher = caller.get_role(protocols.PhotoSearcher, caller.capabilities.search)
     search = _build_search(caller, query)
-    return caller.respond(
+    return caller.build_response(
         photo_page_schema,
         query,
         lambda account: searcher.search_photos(account, search, query.page_request),
@@ -71,7 +71,7 @@ def move_photo(_query: object, location: Coordinates, id: str) -> None:
     has_upload_location = upload is not None and "location" in upload.fields
     editor = caller.get_role(LocationEditor, caller.capabilities.edit or has_upload_location)
     remote_id = caller.parse_id(id)
-    caller.write(lambda account: editor.set_location(account, remote_id, location))
+    caller.run_write(lambda account: editor.set_location(account, remote_id, location))
 
 
 @blueprint.put("/photos/<id>/favourite")
@@ -94,7 +94,7 @@ def _set_favourite(photo_id: str, *, is_favourite: bool) -> None:
     caller = identify_caller()
     browser = caller.get_role(protocols.FavouriteBrowser, caller.capabilities.favourite)
     remote_id = caller.parse_id(photo_id)
-    caller.write(lambda account: browser.set_favourite(account, remote_id, is_favourite))
+    caller.run_write(lambda account: browser.set_favourite(account, remote_id, is_favourite))
 
 
 def _select_tab_read(caller: Caller, query: ReadQuery) -> Read:
