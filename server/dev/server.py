@@ -1,6 +1,7 @@
 """Serves the API, the Celery worker, its schedule and the simulators from one gunicorn worker."""
 
 import logging
+import os
 import threading
 from collections.abc import Mapping
 from contextlib import ExitStack
@@ -51,6 +52,8 @@ class DevelopmentServer(BaseApplication):
             "timeout": 120,
             "worker_class": "gthread",
             "worker_exit": lambda _arbiter, _worker: self._resources.close(),
+            # On Ctrl-C, a normal exit would wait for every open request, WebSocket and task.
+            "worker_int": lambda _worker: os._exit(0),
         }
         for name, value in config.items():
             self.cfg.set(name, value)
