@@ -49,10 +49,13 @@ export function TagsField({ control }: { control: MetadataControl }) {
           onSubmitEditing={() => commitText(text)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          // On iOS a single-line field turns pasted line breaks into spaces, which join the tags.
+          multiline
+          numberOfLines={1}
           submitBehavior="submit"
           enterKeyHint="done"
           autoCapitalize="none"
-          className="min-h-11 w-24 grow p-0 text-[16px] text-primary outline-none"
+          className="min-h-11 w-24 grow px-0 py-3 text-[16px] text-primary outline-none"
         />
       </View>
     </FieldFrame>

@@ -28,6 +28,15 @@ describe('tags', () => {
     expect(screen.getByLabelText('Tags')).toHaveDisplayValue('');
   });
 
+  test('each pasted line becomes a tag', async () => {
+    const { listEdits } = await renderEditScreen({ tags: [] });
+
+    await userEvent.paste(screen.getByLabelText('Tags'), 'New York\r\nSão Paulo\n東京');
+    await saveChanges();
+
+    expect(listEdits()).toEqual([{ tags: ['New York', 'São Paulo', '東京'] }]);
+  });
+
   test('a tag that is too long is named in the error', async () => {
     await renderEditScreen();
 
