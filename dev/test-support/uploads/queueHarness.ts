@@ -49,9 +49,9 @@ export async function createQueueHarness() {
     const queue = createUploadQueue({ ...dependencies, transport: server.transport, createId });
     await accountStore.load();
     await queue.load();
-    queue.start();
+    const stopQueue = queue.start();
     await flushPromises();
-    return { clock, network, accountStore, queue };
+    return { clock, network, accountStore, queue, stopQueue };
   }
 
   function createItem(overrides: Partial<UploadRequest> = {}): StagingItem {

@@ -19,6 +19,8 @@ export type JobEvent =
   | { type: 'backoff_elapsed' }
   | { type: 'retried' }
   | { type: 'cancelled' }
+  /** The identity has a new account id. Tickets are scoped to an account, so the file is resent. */
+  | { type: 'account_replaced'; accountId: string }
   | { type: 'thumbnail_found'; thumbUrl: string };
 
 const SOURCE_STATES: Record<JobEvent['type'], UploadJob['state'][]> = {
@@ -32,6 +34,7 @@ const SOURCE_STATES: Record<JobEvent['type'], UploadJob['state'][]> = {
   backoff_elapsed: ['failed'],
   retried: ['failed'],
   cancelled: ['queued', 'uploading', 'processing', 'failed'],
+  account_replaced: ['queued', 'uploading', 'processing', 'failed'],
   thumbnail_found: ['done'],
 };
 
@@ -64,6 +67,8 @@ function getChanges(job: UploadJob, event: JobEvent): Partial<UploadJob> {
       return { state: 'queued', attempts: 0, ...NO_ERROR };
     case 'cancelled':
       return { state: 'cancelled', isCancelPending: job.mayHaveTicket, ...NO_ERROR };
+    case 'account_replaced':
+      return { accountId: event.accountId, state: 'queued', attempts: 0, ...NO_ERROR };
     case 'thumbnail_found':
       return { thumbUrl: event.thumbUrl };
   }

@@ -100,7 +100,6 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     if (settings) store.setState({ isPaused: settings.isPaused, isWifiOnly: settings.isWifiOnly });
 
     store.setState({ connection: await network.getState() });
-    network.subscribe(setConnection);
     setAccounts(accountStore.store.getState());
     accountStore.store.subscribe(setAccounts);
     accountStore.onAccountRemoved(removeAccountData);
@@ -108,8 +107,11 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
   }
 
   /** Starts transfers and ticket checks. Returns the function that stops them. */
-  const start = () =>
-    runQueueTasks(store, [createScheduler({ ...context, runner }), createTicketMonitor(context)]);
+  function start(): () => void {
+    const tasks = [createScheduler({ ...context, runner }), createTicketMonitor(context)];
+    const stopFunctions = [network.subscribe(setConnection), runQueueTasks(store, tasks)];
+    return () => stopFunctions.forEach((stop) => stop());
+  }
 
   function setForeground(isForeground: boolean): void {
     if (isForeground === store.getState().isForeground) return;
@@ -159,6 +161,11 @@ export function createUploadQueue(dependencies: UploadQueueDependencies) {
     cancelJob: (jobId: string) => repository.dispatchEvent([jobId], { type: 'cancelled' }),
     retryAll: () => dispatchToJobs(isJobPending, { type: 'retried' }),
     cancelAll: () => dispatchToJobs(isJobPending, { type: 'cancelled' }),
+    reassignJobs: (previousAccountId: string, accountId: string) =>
+      dispatchToJobs((job) => job.accountId === previousAccountId, {
+        type: 'account_replaced',
+        accountId,
+      }),
     clearSettledJobs: () => repository.removeJobs(isJobSettled),
     setThumbnailUrl: (jobId: string, thumbUrl: string) =>
       repository.dispatchEvent([jobId], { type: 'thumbnail_found', thumbUrl }),

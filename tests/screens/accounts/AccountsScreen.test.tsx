@@ -121,13 +121,16 @@ describe('when the server issues a new id for an expired account', () => {
     expect(screen.getByRole('button', { name: 'Studio, Flickr, Signed in' })).toBeOnTheScreen();
   });
 
-  test('its pending uploads are not deleted', async () => {
+  test('the new account finishes its pending uploads', async () => {
     const app = await renderUploadApp(options);
     await app.enqueuePhotos({ accountId: purgedStudio.id });
+    app.acceptUploads();
 
     await signInAgain(app);
 
-    expect(screen.getAllByTestId('account-row')).toHaveLength(2);
-    expect(app.listJobs()).toHaveLength(1);
+    await waitFor(() =>
+      expect(app.listJobs()).toMatchObject([{ accountId: STUDIO.id, state: 'done' }]),
+    );
+    expect(screen.getAllByTestId('account-row')).toHaveLength(1);
   });
 });

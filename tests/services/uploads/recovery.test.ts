@@ -1,3 +1,4 @@
+import { CELLULAR } from '../../../dev/fake-device/network';
 import { flushPromises } from '../../../dev/test-support/uploads/fakeClock';
 import { NETWORK_FAILURE } from '../../../dev/test-support/uploads/fakeUploadServer';
 import {
@@ -102,6 +103,55 @@ describe('a failed write', () => {
     await flushPromises();
 
     expect(harness.server.log.startedJobs).toEqual([]);
+  });
+});
+
+describe('reassigning the jobs of a replaced account', () => {
+  it('sends a processing job again, because the new account has no ticket for it', async () => {
+    await harness.enqueuePhotos(1, { accountId: 'field-notes' });
+    await harness.server.getTransfer().accept();
+    harness.server.tickets.clear();
+
+    await harness.queue.reassignJobs('field-notes', 'studio');
+    await flushPromises();
+
+    expect(harness.server.getTransfer().job.accountId).toBe('studio');
+  });
+
+  it('does not send a finished job again', async () => {
+    await harness.enqueuePhotos(1, { accountId: 'field-notes' });
+    await harness.server.completeAllUploads();
+
+    await harness.queue.reassignJobs('field-notes', 'studio');
+
+    expect(harness.listJobs()).toMatchObject([{ accountId: 'field-notes', state: 'done' }]);
+  });
+
+  it('keeps the jobs through the removal of the old account and a relaunch', async () => {
+    await harness.accountStore.markExpired('field-notes');
+    await harness.enqueuePhotos(2, { accountId: 'field-notes' });
+
+    await harness.queue.reassignJobs('field-notes', 'studio');
+    await harness.accountStore.removeAccount('field-notes');
+    await harness.relaunchApp();
+    await harness.server.completeAllUploads();
+
+    expect(harness.listStates()).toEqual(['done', 'done']);
+  });
+});
+
+// Android can recreate the activity, and with it the queue, in a JavaScript runtime that lives on.
+describe('a stopped queue', () => {
+  it('writes nothing when the connection changes', async () => {
+    await harness.enqueuePhotos(1);
+    await harness.server.getTransfer().reject(NETWORK_FAILURE);
+    harness.stopQueue();
+    const storedValues = new Map(harness.keyValueStore.values);
+
+    harness.network.setState(CELLULAR);
+    await flushPromises();
+
+    expect(harness.keyValueStore.values).toEqual(storedValues);
   });
 });
 
