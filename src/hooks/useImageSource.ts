@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { ImageRequest } from '../services/api/imageRequest';
 import { findSavedImageUri } from '../services/offline/findSavedImageUri';
+import type { Size } from '../types/size';
 import { useIsOffline } from './useIsOffline';
 
 export type ImageReference = {
@@ -11,7 +12,7 @@ export type ImageReference = {
   /** The id of the photo or album that the image shows, which finds a saved copy. */
   itemId?: string;
   /** The size at which it shows. Without it, a saved photo resolves to its large image. */
-  pixelSize?: { width: number; height: number };
+  pixelSize?: Size;
 };
 
 /**

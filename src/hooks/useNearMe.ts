@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { useDevice } from '../context/ServicesContext';
 import type { Coordinates } from '../types/coordinates';
+import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -45,11 +46,4 @@ export function useNearMe(onPosition: (position: Coordinates) => void): NearMe {
     locate: () => request.mutate(),
     openSettings: () => void links.openSettings(),
   };
-}
-
-function rejectAfterTimeout<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No result in ${timeoutMs} ms`)), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }

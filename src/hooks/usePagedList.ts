@@ -13,13 +13,13 @@ import { createTransportError, getErrorMessage, isNotFoundError } from '../servi
 import {
   FIRST_PAGE_TOKEN,
   getMergedItems,
+  SYNC_POLL_INTERVAL_MS,
   type Page,
   type PageRequest,
 } from '../services/api/paging';
 import { logCacheError } from '../services/offline/logCacheError';
 import { useToast } from './useToast';
 
-const SYNC_POLL_INTERVAL_MS = 2000;
 const NO_PAGES: Page<never>[] = [];
 
 export type PagedList<Item> = {

@@ -1,3 +1,5 @@
+import { sumValues } from './sumValues';
+
 export const TILE_GAP = 2;
 export const MIN_TILE_SIZE = 48;
 const MIN_ASPECT_RATIO = 1 / 3;
@@ -30,10 +32,6 @@ export function layOutRows<Item extends Sized>(
 function getAspectRatio({ width, height }: Sized): number {
   if (!width || !height) return 1;
   return Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height));
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function getWidthWithoutGaps(tileCount: number, rowWidth: number): number {

@@ -1,7 +1,8 @@
+import type { Size } from '../types/size';
+
 export const MAX_ZOOM_SCALE = 4;
 const DOUBLE_TAP_MIN_SCALE = 2.5;
 
-export type Size = { width: number; height: number };
 /** Relative to the centre of the viewport. */
 export type Point = { x: number; y: number };
 /** A scale about the centre of the viewport, followed by a translation. */

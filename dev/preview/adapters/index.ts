@@ -11,9 +11,9 @@ import { previewLocation } from './location';
 import { previewMap } from './map';
 import { previewNetwork } from './network';
 import { previewPhotoSources } from './photoSources';
-import { browserSecureStorage } from './secureStorage';
+import { previewSecureStorage } from './secureStorage';
 import { previewSharing } from './sharing';
-import { browserSignInBrowser } from './signInBrowser';
+import { previewSignInBrowser } from './signInBrowser';
 
 export const previewAdapters: DeviceAdapters = {
   createId: () => crypto.randomUUID(),
@@ -29,7 +29,7 @@ export const previewAdapters: DeviceAdapters = {
   map: previewMap,
   network: previewNetwork,
   photoSources: previewPhotoSources,
-  secureStorage: browserSecureStorage,
+  secureStorage: previewSecureStorage,
   sharing: previewSharing,
-  signInBrowser: browserSignInBrowser,
+  signInBrowser: previewSignInBrowser,
 };

@@ -4,7 +4,7 @@ const RETURN_URL = `${window.location.origin}/link.html`;
 const CLOSED_POLL_INTERVAL_MS = 250;
 
 /** A popup window stands in for the browser sheet. public/link.html posts its URL back. */
-export const browserSignInBrowser: SignInBrowser = {
+export const previewSignInBrowser: SignInBrowser = {
   returnUrl: RETURN_URL,
   openSignIn(authorizeUrl) {
     const popup = window.open(authorizeUrl, '_blank', 'popup,width=420,height=720');

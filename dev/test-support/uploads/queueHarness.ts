@@ -2,32 +2,17 @@ import { createAccountStore } from '../../../src/services/accounts/accountStore'
 import type { StagingItem } from '../../../src/services/uploads/stageUploads';
 import type { UploadJob, UploadRequest } from '../../../src/services/uploads/uploadJob';
 import { createUploadQueue } from '../../../src/services/uploads/uploadQueue';
-import type { Account } from '../../../src/types/api';
 import { createFakeFileSystem } from '../../fake-device/fileSystem';
 import { createJpegBytes } from '../../fake-device/fileTransfer';
 import { createFakeKeyValueStore } from '../../fake-device/keyValueStore';
 import { createFakeNetwork, WIFI } from '../../fake-device/network';
 import { createFakeSecureStorage } from '../../fake-device/secureStorage';
+import { buildAccount } from '../../fake-server/records';
 import { createUploadRequest } from './createUploadRequest';
 import { createFakeClock, flushPromises } from './fakeClock';
 import { createFakeUploadServer } from './fakeUploadServer';
 
 export const ACCOUNT_IDS = ['field-notes', 'studio'];
-
-function createAccount(id: string): Account {
-  return {
-    id,
-    service: 'flickr',
-    remoteUserId: id,
-    personId: `flickr:${id}`,
-    displayName: id,
-    avatarUrl: null,
-    status: 'active',
-    addedAt: '2026-01-01T00:00:00Z',
-    firstAddedAt: null,
-    nonPublicPhotoLimit: null,
-  };
-}
 
 export type QueueHarness = Awaited<ReturnType<typeof createQueueHarness>>;
 
@@ -70,7 +55,10 @@ export async function createQueueHarness() {
     listJobs: (): UploadJob[] => harness.queue.store.getState().jobs,
     listStates: (): UploadJob['state'][] => harness.listJobs().map(({ state }) => state),
     signIn: (accountId: string): Promise<void> =>
-      harness.accountStore.saveAccount(createAccount(accountId), 'token'),
+      harness.accountStore.saveAccount(
+        buildAccount({ id: accountId, displayName: accountId }),
+        'token',
+      ),
 
     async enqueuePhotos(count: number, overrides: Partial<UploadRequest> = {}): Promise<void> {
       await harness.queue.enqueue(Array.from({ length: count }, () => createItem(overrides)));

@@ -13,6 +13,7 @@ import {
 import { formatCoordinates } from '../../utils/coordinates';
 import { formatTakenDateTime } from '../../utils/formatDate';
 import { formatBytes } from '../../utils/formatNumber';
+import { joinSummary } from '../../utils/summaries';
 import { MetadataFields } from '../metadata/MetadataFields';
 import { Button } from '../ui/Button';
 import { LocalThumbnail } from '../uploads/LocalThumbnail';
@@ -61,7 +62,7 @@ function FileDetails({ photo }: { photo: DraftPhoto }) {
     <View className="flex-row items-center gap-4">
       <LocalThumbnail uri={file.uri} className="h-24 w-24 rounded-xl" />
       <View className="flex-1 gap-1.5">
-        <Note icon="document-outline" text={fileFacts.filter(Boolean).join(' · ')} />
+        <Note icon="document-outline" text={joinSummary(fileFacts)} />
         {inspection && (
           <>
             <Note

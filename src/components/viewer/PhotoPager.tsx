@@ -14,8 +14,9 @@ import type { ImageLoads } from '../../hooks/viewer/useImageLoads';
 import { usePagerDrag } from '../../hooks/viewer/usePagerDrag';
 import { useZoom } from '../../hooks/viewer/useZoom';
 import type { Photo } from '../../types/api';
+import type { Size } from '../../types/size';
 import { getDisplayTitle } from '../../utils/titles';
-import { fitSize, type Size } from '../../utils/zoomGeometry';
+import { fitSize } from '../../utils/zoomGeometry';
 import { PhotoPage, type InfoFrame } from './PhotoPage';
 
 const ACCESSIBILITY_ACTIONS = [

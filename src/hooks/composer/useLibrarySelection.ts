@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useDevice } from '../../context/ServicesContext';
 import type { BrowsableLibrary, LibraryAsset, PickedFile } from '../../device/photoSources';
+import { toggleItem } from '../../utils/selection';
 import { useToast } from '../useToast';
 
 const PAGE_SIZE = 120;
@@ -42,11 +43,6 @@ export function useLibrarySelection(
   const getSelectionIndex = (asset: LibraryAsset) =>
     selectedAssets.findIndex(({ id }) => id === asset.id);
 
-  function toggleAsset(asset: LibraryAsset): void {
-    const otherAssets = selectedAssets.filter(({ id }) => id !== asset.id);
-    setSelectedAssets(getSelectionIndex(asset) < 0 ? [...selectedAssets, asset] : otherAssets);
-  }
-
   return {
     assets: query.data?.pages.flat() ?? [],
     status: query.status,
@@ -54,7 +50,7 @@ export function useLibrarySelection(
     loadNextPage: () => void query.fetchNextPage({ cancelRefetch: false }),
     selectedAssets,
     getSelectionIndex,
-    toggleAsset,
+    toggleAsset: (asset: LibraryAsset) => setSelectedAssets(toggleItem(selectedAssets, asset)),
     confirmSelection: () => confirmation.mutate(),
     isConfirming: confirmation.isPending,
     changeAccess: () => accessChange.mutate(),

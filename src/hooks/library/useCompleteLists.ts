@@ -2,12 +2,11 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { fetchContactPage } from '../../services/accounts/contactRequests';
+import { MAX_PAGE_SIZE } from '../../services/api/paging';
 import { queryKeys } from '../../services/api/queryKeys';
 import { fetchAlbumPage, fetchGroupPage } from '../../services/photos/collectionRequests';
 import type { Album, Contact, Group } from '../../types/api';
 import { usePagedList, type PagedList } from '../usePagedList';
-
-const MAX_PAGE_SIZE = 500;
 
 /** Loads every page, because the services cannot filter these lists by name. */
 function useCompleteList<Item extends { id: string }>({

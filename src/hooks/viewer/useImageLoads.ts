@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Size } from '../../utils/zoomGeometry';
+import type { Size } from '../../types/size';
 import { useReachabilityChange } from '../offline/useReachabilityChange';
 
 export type ImageLoads = {

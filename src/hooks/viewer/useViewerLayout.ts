@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Size } from '../../utils/zoomGeometry';
+import type { Size } from '../../types/size';
 import { useLayout } from '../useLayout';
 
 export const TOP_BAR_HEIGHT = 60;

@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
+import type { Size } from '../../types/size';
 import {
   clampZoom,
   getDoubleTapZoom,
   IDENTITY_ZOOM,
   scaleAboutFocal,
   type Point,
-  type Size,
   type Zoom,
   type ZoomLayout,
 } from '../../utils/zoomGeometry';

@@ -1,5 +1,8 @@
 export const FIRST_PAGE_TOKEN = '1';
 export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+/** The interval at which a page with `isSyncing` is requested again. */
+export const SYNC_POLL_INTERVAL_MS = 2000;
 
 export type Page<Item> = {
   items: Item[];

@@ -1,4 +1,6 @@
 import { formatBytes, formatCount, formatNumber } from '../../utils/formatNumber';
+import { joinSummary } from '../../utils/summaries';
+import { sumValues } from '../../utils/sumValues';
 import { getDraftLocation, isInspected, type DraftPhoto } from './draftPhoto';
 
 const FORMAT_NAMES: Record<string, string> = {
@@ -24,13 +26,16 @@ export function describeSelection(photos: DraftPhoto[]): string {
   if (readCount < photos.length)
     return `Reading ${formatNumber(readCount + 1)} of ${formatNumber(photos.length)}…`;
 
-  const byteCount = photos.reduce((total, { file }) => total + file.byteCount, 0);
+  const byteCount = sumValues(photos.map(({ file }) => file.byteCount));
   const keptData = [
     photos.some(({ inspection }) => inspection?.takenAt) && 'camera data',
     photos.some(({ inspection }) => inspection?.location) && 'GPS',
   ].filter(Boolean);
-  const parts = [formatCount(photos.length, 'original'), formatBytes(byteCount)];
-  return [...parts, ...(keptData.length > 0 ? [`${keptData.join(' and ')} kept`] : [])].join(' · ');
+  return joinSummary([
+    formatCount(photos.length, 'original'),
+    formatBytes(byteCount),
+    keptData.length > 0 && `${keptData.join(' and ')} kept`,
+  ]);
 }
 
 /** Explains what the location choice does to these files, or returns null if it is self-evident. */

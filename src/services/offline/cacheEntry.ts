@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Photo } from '../../types/api';
+import { sumValues } from '../../utils/sumValues';
 
 export const cacheEntrySchema = z.object({
   id: z.string(),
@@ -32,5 +33,5 @@ export function getRevision({ addedAt, width, height }: Photo): string {
 }
 
 export function sumBytes(entries: CacheEntry[]): number {
-  return entries.reduce((total, entry) => total + entry.bytes, 0);
+  return sumValues(entries.map((entry) => entry.bytes));
 }

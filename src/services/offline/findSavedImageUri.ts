@@ -1,3 +1,4 @@
+import type { Size } from '../../types/size';
 import { getOfflineId } from './cacheEntry';
 import type { OfflineServices } from './createOfflineServices';
 
@@ -10,7 +11,7 @@ const COVER_PIXEL_SIZE = { width: 0, height: 0 };
 export function findSavedImageUri(
   { index, manifests, photoCache }: OfflineServices,
   item: { accountId: string | null; id: string },
-  pixelSize: { width: number; height: number },
+  pixelSize: Size,
   isOffline: boolean,
 ): string | null {
   const id = getOfflineId(item);

@@ -1,10 +1,13 @@
 import type { Album, Photo } from '../../types/api';
 import type { ApiClient } from '../api/apiClient';
-import { FIRST_PAGE_TOKEN, mergePages, type Page } from '../api/paging';
+import {
+  FIRST_PAGE_TOKEN,
+  MAX_PAGE_SIZE,
+  mergePages,
+  SYNC_POLL_INTERVAL_MS,
+  type Page,
+} from '../api/paging';
 import { fetchPhotoPage } from '../photos/photoRequests';
-
-const MAX_PAGE_SIZE = 500;
-const SYNC_POLL_INTERVAL_MS = 2000;
 
 /** Lists every photo of `album`, once each and in order. */
 export async function listAlbumPhotos(

@@ -3,10 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileSystem } from '../../device/fileSystem';
 import type { Album } from '../../types/api';
+import { createKeyedQueue } from '../../utils/keyedQueue';
+import { sumValues } from '../../utils/sumValues';
 import { albumSchema } from '../photos/recordSchemas';
 import { getOfflineId } from './cacheEntry';
 import { createFileName, loadJsonDirectory, writeJsonFile, type JsonFile } from './jsonFile';
-import { createKeyedQueue } from './keyedQueue';
 
 const MANIFESTS_DIRECTORY = 'offline/albums';
 export const STACK_MANIFEST_ID = 'stack';
@@ -59,7 +60,7 @@ export function createManifests(fileSystem: FileSystem): Manifests {
     store.setState({
       manifests,
       pinnedIds: new Set(manifests.flatMap((manifest) => manifest.entryIds ?? [])),
-      bytes: [...files.values()].reduce((total, file) => total + file.byteCount, 0),
+      bytes: sumValues([...files.values()].map((file) => file.byteCount)),
     });
   }
 

@@ -1,8 +1,9 @@
 import type { FileSystem } from '../../device/fileSystem';
 import type { Photo, PhotoDetails } from '../../types/api';
+import type { Size } from '../../types/size';
+import { createKeyedQueue } from '../../utils/keyedQueue';
 import { getOfflineId, getRevision, type CacheEntry } from './cacheEntry';
 import type { CacheIndex } from './cacheIndex';
-import { createKeyedQueue } from './keyedQueue';
 import { selectImagePath, type PhotoFiles, type PhotoRecord } from './photoFiles';
 import { logCacheError } from './logCacheError';
 import { repairCache } from './repairCache';
@@ -129,7 +130,7 @@ export function createPhotoCache({ fileSystem, index, photoFiles, isAccountLinke
       return records.flatMap((record) => (record ? [record.photo] : []));
     },
 
-    findImageUri(id: string, pixelSize?: { width: number; height: number }): string | null {
+    findImageUri(id: string, pixelSize?: Size): string | null {
       const entry = index.getEntry(id);
       return entry ? fileSystem.getUri(selectImagePath(entry, pixelSize)) : null;
     },

@@ -4,6 +4,8 @@ import type { FileSystem } from '../../device/fileSystem';
 import type { FileDownloadRequest, FileTransfer } from '../../device/fileTransfer';
 import type { ImageCache } from '../../device/imageCache';
 import type { Photo } from '../../types/api';
+import type { Size } from '../../types/size';
+import { sumValues } from '../../utils/sumValues';
 import type { GetImageRequest } from '../api/imageRequest';
 import { copyImage, downloadImage } from '../files/downloadImage';
 import { photoDetailsSchema, photoSchema } from '../photos/recordSchemas';
@@ -19,7 +21,6 @@ const THUMBNAIL_MIN_SIDE_PX = 400;
 const photoRecordSchema = z.object({ photo: photoSchema, details: photoDetailsSchema.nullable() });
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
 
-type Size = { width: number; height: number };
 type FileLocation = Pick<CacheEntry, 'filePath' | 'thumbnailSize'>;
 
 // The decoders detect the format from the content, whatever the extension.
@@ -81,7 +82,7 @@ export function createPhotoFiles(dependencies: Dependencies) {
   async function measureFiles(location: FileLocation): Promise<number> {
     const paths = listFilePaths(location);
     const byteCounts = await Promise.all(paths.map((path) => fileSystem.getByteCount(path)));
-    return byteCounts.reduce((total, byteCount) => total + byteCount, 0);
+    return sumValues(byteCounts);
   }
 
   async function writeRecord(filePath: string, record: PhotoRecord): Promise<void> {

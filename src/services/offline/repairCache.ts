@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../device/fileSystem';
+import { sumValues } from '../../utils/sumValues';
 import type { CacheEntry } from './cacheEntry';
 import type { CacheIndex } from './cacheIndex';
 import {
@@ -51,5 +52,5 @@ function claimFiles(files: FileSizes, paths: string[]): number | null {
   const byteCounts = paths.map((path) => files.get(path) ?? 0);
   if (byteCounts.includes(0)) return null;
   paths.forEach((path) => files.delete(path));
-  return byteCounts.reduce((total, byteCount) => total + byteCount, 0);
+  return sumValues(byteCounts);
 }

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Album, Photo } from '../../types/api';
+import { createKeyedQueue } from '../../utils/keyedQueue';
 import { getOfflineId } from './cacheEntry';
 import type { CacheIndex } from './cacheIndex';
 import type { CachePolicy } from './cachePolicy';
 import { downloadPhotos } from './downloadPhotos';
-import { createKeyedQueue } from './keyedQueue';
 import { getManifestId, type Manifest, type Manifests } from './manifests';
 import type { PhotoCache } from './photoCache';
 import type { Reachability } from './reachability';

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileSystem } from '../../device/fileSystem';
+import { createKeyedQueue } from '../../utils/keyedQueue';
+import { sumValues } from '../../utils/sumValues';
 import type { Page } from '../api/paging';
 import { createFileName, loadJsonDirectory, writeJsonFile, type JsonFile } from './jsonFile';
-import { createKeyedQueue } from './keyedQueue';
 
 const PAGES_DIRECTORY = 'offline/pages';
 
@@ -42,7 +43,7 @@ export function createStoredPages(fileSystem: FileSystem): StoredPages {
   const enqueueOperation = createKeyedQueue();
 
   function publishState(): void {
-    store.setState({ bytes: [...files.values()].reduce((sum, file) => sum + file.byteCount, 0) });
+    store.setState({ bytes: sumValues([...files.values()].map((file) => file.byteCount)) });
   }
 
   async function deleteFiles(deletedFiles: JsonFile<StoredPage>[]): Promise<void> {

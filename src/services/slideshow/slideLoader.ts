@@ -1,4 +1,5 @@
 import type { Photo } from '../../types/api';
+import { rejectAfterTimeout } from '../../utils/rejectAfterTimeout';
 
 export const SLIDE_LOAD_TIMEOUT_MS = 15_000;
 
@@ -15,12 +16,7 @@ export function createSlideLoader<Image>(
   const loads = new Map<string, Promise<Image | null>>();
 
   function loadWithTimeout(photo: Photo): Promise<Image | null> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), SLIDE_LOAD_TIMEOUT_MS);
-      loadImage(photo)
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
+    return rejectAfterTimeout(loadImage(photo), SLIDE_LOAD_TIMEOUT_MS).catch(() => null);
   }
 
   return {

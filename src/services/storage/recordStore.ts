@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../../device/keyValueStore';
+import { hashText } from '../../utils/hash';
+import { createKeyedQueue } from '../../utils/keyedQueue';
+import { parseJsonOrNull } from '../../utils/parseJson';
 
 const FORMAT_VERSION = 1;
 const shardSchema = z.object({ version: z.literal(FORMAT_VERSION), records: z.array(z.unknown()) });
@@ -39,8 +42,8 @@ export function createRecordStore<Item extends StoredRecord>({
   const quarantinePrefix = `${name}/quarantine/`;
   const shardKeys = Array.from({ length: shardCount }, (_, index) => `${name}/shard/${index}`);
   const getShardKey = (id: string): string => `${name}/shard/${hashText(id) % shardCount}`;
+  const enqueueByKey = createKeyedQueue();
   let loadedShards: Map<string, Shard<Item>> | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
 
   async function readShards(): Promise<Map<string, Shard<Item>>> {
     const shards = new Map<string, Shard<Item>>();
@@ -60,10 +63,7 @@ export function createRecordStore<Item extends StoredRecord>({
   function enqueueOperation<Result>(
     operation: (shards: Map<string, Shard<Item>>) => Promise<Result>,
   ): Promise<Result> {
-    const result = lastOperation.then(async () => operation((loadedShards ??= await readShards())));
-    // The caller receives the rejection through `result`; later operations still run.
-    lastOperation = result.catch(() => undefined);
-    return result;
+    return enqueueByKey(name, async () => operation((loadedShards ??= await readShards())));
   }
 
   /** A null record deletes its id. */
@@ -118,21 +118,4 @@ function parseShard<Item extends StoredRecord>(
 
 function serializeShard(shard: Shard<unknown>): string {
   return JSON.stringify({ version: FORMAT_VERSION, records: [...shard.values()] });
-}
-
-function parseJsonOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
-/** Returns the unsigned 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
-function hashText(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index += 1) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
 }

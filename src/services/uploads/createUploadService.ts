@@ -1,6 +1,6 @@
-import type { ApiClient } from '../api/apiClient';
-import type { AccountStore } from '../accounts/accountStore';
 import type { FileTransfer } from '../../device/fileTransfer';
+import type { AccountStore } from '../accounts/accountStore';
+import type { ApiClient } from '../api/apiClient';
 import { systemClock } from './clock';
 import { createHttpUploadTransport } from './httpUploadTransport';
 import { createTicketWatcher } from './ticketSocket';

@@ -1,4 +1,5 @@
 import { formatBytes, formatCount, formatNumber } from '../../utils/formatNumber';
+import { joinSummary } from '../../utils/summaries';
 import { PRIVACY_LABELS } from '../photos/privacy';
 import type { BlockReason } from './queueState';
 import type { QueueSummary } from './queueSummary';
@@ -56,9 +57,11 @@ export function describeJob(job: UploadJob, context: JobContext): string {
     case 'cancelled':
       return job.isCancelPending ? 'Cancelling…' : 'Cancelled';
     case 'done':
-      return [accountName, job.privacy && PRIVACY_LABELS[job.privacy], job.isVerified && 'Verified']
-        .filter(Boolean)
-        .join(' · ');
+      return joinSummary([
+        accountName,
+        job.privacy && PRIVACY_LABELS[job.privacy],
+        job.isVerified && 'Verified',
+      ]);
   }
 }
 
@@ -93,11 +96,9 @@ export function describeQueueBriefly(summary: QueueSummary): string {
 /** "2 of 5 done · 12 MB of 40 MB · about 2 min left" */
 export function describeQueueProgress(summary: QueueSummary): string {
   const { doneCount, jobCount, sentByteCount, byteCount, remainingSeconds } = summary;
-  return [
+  return joinSummary([
     `${formatNumber(doneCount)} of ${formatNumber(jobCount)} done`,
     `${formatBytes(sentByteCount)} of ${formatBytes(byteCount)}`,
     remainingSeconds !== null && `about ${formatDuration(remainingSeconds)} left`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -1,4 +1,5 @@
 import type { FileTransfer, FileUploadResponse } from '../../device/fileTransfer';
+import { parseJsonOrNull } from '../../utils/parseJson';
 import { unwrapResponse, type ApiClient } from '../api/apiClient';
 import { ApiError, isNotFoundError, parseApiError } from '../api/apiError';
 import { CONNECTION_LOST_MESSAGE } from './jobTransitions';
@@ -49,14 +50,6 @@ function classifyError(error: unknown, retryAfterMs = DEFAULT_RETRY_AFTER_MS): U
   return isRefusal
     ? { kind: 'refused', message }
     : { kind: 'transient', message: SERVER_ERROR_MESSAGE };
-}
-
-function parseJsonOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 function classifyUploadResponse({

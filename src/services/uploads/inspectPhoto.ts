@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../device/fileSystem';
 import type { PickedFile } from '../../device/photoSources';
+import { hashValues } from '../../utils/hash';
 import { detectImageType } from '../files/detectImageType';
 import { NO_METADATA, readPhotoMetadata, type PhotoMetadata } from './readPhotoMetadata';
 
@@ -12,8 +13,7 @@ export type PhotoInspection = PhotoMetadata & {
 };
 
 function hashBytes(bytes: Uint8Array): string {
-  const fnv1aHash = bytes.reduce((hash, byte) => Math.imul(hash ^ byte, 0x01000193), 0x811c9dc5);
-  return (fnv1aHash >>> 0).toString(36);
+  return hashValues(bytes).toString(36);
 }
 
 async function readInspection(

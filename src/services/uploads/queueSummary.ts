@@ -1,3 +1,4 @@
+import { sumValues } from '../../utils/sumValues';
 import type { ProgressState } from './progressTracker';
 import { getBlockReason, isQueueRunning, type BlockReason, type QueueState } from './queueState';
 import { isJobPending, type UploadJob } from './uploadJob';
@@ -13,8 +14,6 @@ export type QueueSummary = {
   remainingSeconds: number | null;
 };
 
-const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
 function getQueueStatus(state: QueueState, pendingJobs: UploadJob[]): QueueSummary['status'] {
   if (isQueueRunning(state)) return 'uploading';
   const waitingJob = pendingJobs.find((job) => job.state === 'queued' || job.isErrorTransient);
@@ -28,8 +27,8 @@ function getSentFraction(job: UploadJob, progress: ProgressState): number {
   return progress.fractionsByJobId[job.id] ?? 0;
 }
 
-/** Summarises the batches that still have a pending job, or returns null if there is none. */
-export function summariseQueue(state: QueueState, progress: ProgressState): QueueSummary | null {
+/** Summarizes the batches that still have a pending job, or returns null if there is none. */
+export function summarizeQueue(state: QueueState, progress: ProgressState): QueueSummary | null {
   const pendingJobs = state.jobs.filter(isJobPending);
   if (pendingJobs.length === 0) return null;
 

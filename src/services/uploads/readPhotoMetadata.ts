@@ -3,6 +3,7 @@ import { allFormats } from 'exifreader/formats';
 import * as groups from 'exifreader/groups';
 
 import type { Coordinates } from '../../types/coordinates';
+import type { Size } from '../../types/size';
 import { MAX_DEGREES } from '../../utils/coordinates';
 
 const INITIAL_PREFIX_BYTE_COUNT = 256 * 1024;
@@ -18,7 +19,7 @@ export type PhotoMetadata = {
   takenAt: string | null;
   location: Coordinates | null;
   /** As displayed. Null for camera RAW files, whose first image is only a preview. */
-  size: { width: number; height: number } | null;
+  size: Size | null;
 };
 
 export const NO_METADATA: PhotoMetadata = {

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../device/fileSystem';
+import { sumValues } from '../../utils/sumValues';
 import type { Clock } from './clock';
 import { STAGING_DIRECTORY, type JobRepository } from './jobRepository';
 import { deleteRecoveredFiles } from './orphanedFiles';
@@ -34,7 +35,7 @@ type Dependencies = {
 
 function getRequiredByteCount(items: StagingItem[]): number {
   const copiedItems = items.filter((item) => !item.isTemporary);
-  const copiedByteCount = copiedItems.reduce((total, item) => total + item.request.byteCount, 0);
+  const copiedByteCount = sumValues(copiedItems.map((item) => item.request.byteCount));
   // iOS writes each of the two running transfers to a temporary multipart file.
   const largestByteCount = Math.max(0, ...items.map((item) => item.request.byteCount));
   return copiedByteCount + 2 * largestByteCount + RESERVED_BYTE_COUNT;
@@ -63,7 +64,7 @@ async function stageItem(dependencies: Dependencies, item: StagingItem): Promise
   }
 }
 
-/** Copies each item of one batch into the app's own directory and queues it. One failure does not stop the rest. */
+/** Copies each item into the app's own directory and queues it. A failure does not stop the rest. */
 export async function stageUploads(
   dependencies: Dependencies,
   items: StagingItem[],

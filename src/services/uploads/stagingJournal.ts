@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../../device/keyValueStore';
+import { sumValues } from '../../utils/sumValues';
 import { createRecordStore } from '../storage/recordStore';
 import type { JobRepository } from './jobRepository';
 
@@ -21,7 +22,7 @@ export function createStagingJournal({ keyValueStore, repository }: Dependencies
   async function load(): Promise<void> {
     const entries = await records.loadAll();
     interruptedBatchIds = entries.map(({ id }) => id);
-    const unstagedCount = entries.reduce((total, entry) => total + entry.remainingCount, 0);
+    const unstagedCount = sumValues(entries.map((entry) => entry.remainingCount));
     repository.store.setState({ unstagedCount });
   }
 

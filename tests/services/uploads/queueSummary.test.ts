@@ -4,7 +4,7 @@ import {
   createQueueHarness,
   type QueueHarness,
 } from '../../../dev/test-support/uploads/queueHarness';
-import { summariseQueue } from '../../../src/services/uploads/queueSummary';
+import { summarizeQueue } from '../../../src/services/uploads/queueSummary';
 import {
   REFRESH_INTERVAL_MS,
   watchFinishedUploads,
@@ -17,9 +17,9 @@ beforeEach(async () => {
 });
 
 const getSummary = () =>
-  summariseQueue(harness.queue.store.getState(), harness.queue.progressStore.getState());
+  summarizeQueue(harness.queue.store.getState(), harness.queue.progressStore.getState());
 
-describe('summariseQueue', () => {
+describe('summarizeQueue', () => {
   it('leaves out batches that have finished', async () => {
     await harness.enqueuePhotos(3, { batchId: 'earlier' });
     await harness.server.completeAllUploads();
