@@ -1,11 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  withAndroidManifest,
+  withGradleProperties,
+  withXcodeProject,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 import colors from './src/config/colors.json';
 
 const APPLICATION_ID = 'app.lightstack';
 const ASYNC_STORAGE_LIMIT_MB = 200;
+const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
 const PHOTOS_PERMISSION = 'Lightstack uploads the photos that you choose.';
 
 const androidMapKey = process.env.ANDROID_GOOGLE_MAPS_API_KEY;
@@ -19,6 +25,15 @@ const withAsyncStorageLimit: ConfigPlugin = (baseConfig) =>
       { type: 'property', key, value: String(ASYNC_STORAGE_LIMIT_MB) },
     ];
     return gradleConfig;
+  });
+
+/** The CAMERA permission implies these features, and Google Play hides the app where one is absent. */
+const withOptionalCamera: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    manifestConfig.modResults.manifest['uses-feature'] = CAMERA_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' },
+    }));
+    return manifestConfig;
   });
 
 /** With a source map, Hermes omits over 1 MB of debug information. Android writes one by default. */
@@ -97,4 +112,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withIosSourceMap(withAsyncStorageLimit(config));
+export default withIosSourceMap(withOptionalCamera(withAsyncStorageLimit(config)));
