@@ -36,7 +36,7 @@ export function CollectionHeader<Details>({
   );
 }
 
-function HeaderSkeleton() {
+export function HeaderSkeleton() {
   return (
     <View className="h-[76px]">
       <Skeleton label="Loading details">

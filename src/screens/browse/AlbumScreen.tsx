@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { AlbumActions } from '../../components/albums/AlbumActions';
 import { AlbumShareButton } from '../../components/albums/AlbumShareButton';
-import { CollectionHeader } from '../../components/browse/CollectionHeader';
+import { CollectionHeader, HeaderSkeleton } from '../../components/browse/CollectionHeader';
 import { PhotoGrid } from '../../components/grid/PhotoGrid';
 import { SlideshowButton } from '../../components/grid/SlideshowButton';
 import { StatusBanners } from '../../components/lists/StatusBanners';
@@ -20,7 +20,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
     () => ({ kind: 'album', accountId, albumId }) as const,
     [accountId, albumId],
   );
-  const hasListFailed = usePhotoList(source).status === 'error';
+  const listStatus = usePhotoList(source).status;
   const title = query.data ? getDisplayTitle(query.data) : 'Album';
 
   return (
@@ -35,10 +35,13 @@ export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
         header={
           <CollectionHeader
             query={query}
-            hasListFailed={hasListFailed}
+            hasListFailed={listStatus === 'error'}
             errorMessage="This album’s details didn’t load."
           >
-            {(album) => <AlbumActions album={album} />}
+            {(album) =>
+              // The header remounts with the first page, which would close a sheet that it opened.
+              listStatus === 'pending' ? <HeaderSkeleton /> : <AlbumActions album={album} />
+            }
           </CollectionHeader>
         }
         empty={{

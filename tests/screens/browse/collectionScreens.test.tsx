@@ -62,6 +62,18 @@ test('a deleted album says that it is no longer available', async () => {
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
+test('an album offers no action until its first page has loaded', async () => {
+  await renderApp({
+    route: { name: 'Album', params: { accountId: null, albumId: album.id } },
+    data,
+    prepare: ({ server }) => server.addFault({ kind: 'stall', path: '/albums/{id}/photos' }),
+  });
+
+  await screen.findByRole('heading', { name: album.title });
+
+  expect(screen.queryByRole('button', { name: 'Save album for offline' })).not.toBeOnTheScreen();
+});
+
 describe.each([
   { route: personRoute, path: '/people/{id}', expectedText: 'Ohio' },
   {
