@@ -1,4 +1,5 @@
-type Size = { width: number; height: number };
+import type { Size } from '../types/size';
+
 type PhotoImages = { largeUrl: string; renditions: (Size & { url: string })[] };
 
 /** Returns the smallest rendition that covers `pixelSize`, or the largest when none does. */

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 
 import type { Photo } from '../../types/api';
+import type { Size } from '../../types/size';
 import { selectRenditionUrl } from '../../utils/renditions';
 import { RemoteImage } from './RemoteImage';
 
-type Size = { width: number; height: number };
 type PhotoImageProps = Omit<ImageProps, 'source' | 'onLoad'> & Size & { photo: Photo };
 
 /** The largest size at which each photo has loaded, whose rendition is in the image cache. */
