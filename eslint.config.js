@@ -85,6 +85,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.config.js', 'dev/jest/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', afterEach: 'readonly', jest: 'readonly' },
+    },
   },
 ]);

@@ -1,4 +1,5 @@
-const { configure } = require('@testing-library/react-native');
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanup, configure } = require('@testing-library/react-native');
 const { readFileSync } = require('node:fs');
 const {
   setUpTests,
@@ -18,6 +19,10 @@ console.warn = (message, ...details) => {
 setUpTests();
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to the event loop before it unmounts. A timer that is due then, such
+// as FlashList's, updates the finished test's tree outside act().
+afterEach(cleanup);
 
 jest.mock(
   'react-native-safe-area-context',

@@ -6,6 +6,7 @@ import { AppProviders } from '../../src/context/AppProviders';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
 import type { ScreenParams } from '../../src/navigation/types';
 import type { Services } from '../../src/services/createServices';
+import type { Size } from '../../src/types/size';
 import type { FakeData } from '../fake-server/data';
 import { createTestEnvironment, loadServices, type TestEnvironment } from './testServices';
 
@@ -19,7 +20,7 @@ export type TestRoute = {
 type LaunchOptions = {
   /** Opens above the tabs. For a tab, use `{ name: 'Tabs', params: { screen: 'StackTab' } }`. */
   route?: TestRoute;
-  window?: { width: number; height: number };
+  window?: Size;
 };
 
 type RenderAppOptions = LaunchOptions & {
@@ -46,9 +47,7 @@ export async function launchApp(
   environment: TestEnvironment,
   { route, window = PHONE_WINDOW }: LaunchOptions = {},
 ): Promise<RenderedApp> {
-  const dimensions = { ...window, scale: 2, fontScale: 1 };
-  await act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
-
+  await resizeWindow(window);
   const services = await loadServices(environment.device);
   await render(<TestApp services={services} route={route} />);
 
@@ -60,6 +59,11 @@ export async function launchApp(
       return launchApp(environment, { window, ...options });
     },
   };
+}
+
+export async function resizeWindow(size: Size): Promise<void> {
+  const dimensions = { ...size, scale: 2, fontScale: 1 };
+  await act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
 }
 
 function TestApp({ services, route }: { services: Services; route?: TestRoute }) {
