@@ -20,7 +20,12 @@ type PhotoSearch = {
 export function usePhotoSearch(accountId: string | null): PhotoSearch {
   const { addSearch } = useRecentSearches(accountId);
   const [typedText, setTypedText] = useState('');
-  const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const [chosenCriteria, setCriteria] = useState(EMPTY_CRITERIA);
+  // After a sign-in expires the search continues as a guest's, which has no owner filter.
+  const criteria = useMemo(
+    () => (accountId ? chosenCriteria : { ...chosenCriteria, owner: EMPTY_CRITERIA.owner }),
+    [accountId, chosenCriteria],
+  );
 
   const source = useMemo<RemotePhotoSource | null>(() => {
     const { text, area, owner } = criteria;

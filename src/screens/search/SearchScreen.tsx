@@ -15,17 +15,16 @@ import {
 } from '../../hooks/photos/usePublicBrowsingAccount';
 import { usePhotoSearch } from '../../hooks/search/usePhotoSearch';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import type { Account } from '../../types/api';
 
 export function SearchScreen() {
-  const account = usePublicBrowsingAccount();
+  const linkedAccountId = usePublicServiceAccount()?.id ?? null;
   // The key discards one account's criteria, such as its contact, when another takes over.
-  return <AccountSearch key={account?.id} account={account} />;
+  return <AccountSearch key={linkedAccountId} linkedAccountId={linkedAccountId} />;
 }
 
-function AccountSearch({ account }: { account: Account | null }) {
+function AccountSearch({ linkedAccountId }: { linkedAccountId: string | null }) {
+  const account = usePublicBrowsingAccount();
   const accountId = account?.id ?? null;
-  const linkedAccountId = usePublicServiceAccount()?.id ?? null;
   const isOffline = useIsOffline();
   const search = usePhotoSearch(accountId);
   const submitText = (text: string): void => search.submitSearch({ text });

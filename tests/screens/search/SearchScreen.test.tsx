@@ -41,6 +41,18 @@ test('an expired account is offered a new sign-in', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
 });
 
+test('a search continues as a guest’s when the account expires', async () => {
+  const account = buildAccount();
+  const { server } = await renderApp({ route, data: { accounts: [account] } });
+  await pressButton('Me', 'radio');
+  await expectLastSearch(server, { owner: 'me' });
+  server.expireAccount(account.id);
+
+  await submitKeyword('bridge');
+
+  await expectLastSearch(server, { q: 'bridge', owner: 'anyone' });
+});
+
 test.each(['Me', 'My contacts'])('"%s" is disabled for a guest', async (name) => {
   await renderApp({ route });
 
