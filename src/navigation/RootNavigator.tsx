@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -8,7 +7,9 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { OfflineAnnouncer } from '../components/offline/OfflineAnnouncer';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { SheetHost } from '../components/ui/SheetHost';
 import { ToastHost } from '../components/ui/ToastHost';
 import { UploadQueueEffects } from '../components/uploads/UploadQueueEffects';
 import { useThemeColors } from '../hooks/useThemeColors';
@@ -40,6 +41,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       documentTitle={{ enabled: false }}
     >
       <UploadQueueEffects />
+      <OfflineAnnouncer />
       <NativeStack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <RootScreenLayout>{children}</RootScreenLayout>}
@@ -69,7 +71,7 @@ function RootScreenLayout({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1">
       <ErrorBoundary>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetHost>{children}</SheetHost>
       </ErrorBoundary>
       {isFocused && <ToastHost />}
     </View>

@@ -10,7 +10,10 @@ export type TabParams = {
   SettingsTab: undefined;
 };
 
-/** Every stack navigator shares these routes. `accountId` is null for a guest. */
+/**
+ * Every stack navigator shares these routes. `accountId` is null for a guest. `title` shows until
+ * the screen's own details have loaded.
+ */
 export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Home: undefined;
@@ -21,9 +24,9 @@ export type ScreenParams = {
   Explore: undefined;
   GroupSearch: undefined;
   Library: { accountId: string };
-  Album: { accountId: string | null; albumId: string };
-  Group: { accountId: string | null; groupId: string };
-  Person: { accountId: string | null; personId: string };
+  Album: { accountId: string | null; albumId: string; title?: string };
+  Group: { accountId: string | null; groupId: string; title?: string };
+  Person: { accountId: string | null; personId: string; title?: string };
   TagSearch: { accountId: string | null; tag: string };
   Accounts: undefined;
   AddAccount: undefined;

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { useServiceInfo } from '../../hooks/accounts/useServiceInfo';
+import { useIsRowStacked } from '../../hooks/useScaledWindowWidth';
 import type { Account } from '../../types/api';
 import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
@@ -21,15 +22,16 @@ export function AccountRow({ account, onOpen, onSignOut }: AccountRowProps) {
   const { displayName, status } = account;
   const isActive = status === 'active';
   const statusColor = isActive ? 'success' : 'on-highlight';
+  const isStacked = useIsRowStacked();
 
   return (
     <View testID="account-row" className="gap-2 border-b border-border py-3">
-      <View className="flex-row items-center gap-3">
+      <View className={`flex-row flex-wrap items-center gap-x-3 ${isStacked ? 'justify-end' : ''}`}>
         <Pressable
           role="button"
           aria-label={`${displayName}, ${serviceName}, ${STATUS_LABELS[status]}`}
           onPress={onOpen}
-          className="flex-1 flex-row items-center gap-3 active:opacity-60"
+          className={`flex-row items-center gap-3 active:opacity-60 ${isStacked ? 'w-full' : 'flex-1'}`}
         >
           <Avatar name={displayName} url={account.avatarUrl} size={52} />
           <View className="flex-1">

@@ -1,10 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useAccounts } from '../../hooks/accounts/useAccounts';
 import { useActiveAccount, useSetActiveAccount } from '../../hooks/accounts/useActiveAccount';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { AccountPicker } from './AccountPicker';
 
-/** At the default text size. In a narrower window the name would truncate the screen's title. */
+/** In a narrower window the name would truncate the screen's title. */
 const MIN_WIDTH_FOR_NAME = 375;
 
 /** Shows and switches the active account. A guest sees nothing. */
@@ -12,7 +11,7 @@ export function AccountSwitcher() {
   const accounts = useAccounts();
   const activeAccount = useActiveAccount();
   const setActiveAccount = useSetActiveAccount();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   if (!activeAccount) return null;
 
   return (
@@ -21,7 +20,7 @@ export function AccountSwitcher() {
       accounts={accounts}
       selectedAccount={activeAccount}
       onSelect={(account) => setActiveAccount(account.id)}
-      isNameVisible={width / fontScale >= MIN_WIDTH_FOR_NAME}
+      isNameVisible={scaledWidth >= MIN_WIDTH_FOR_NAME}
       hasManagementRows
     />
   );

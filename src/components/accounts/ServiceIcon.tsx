@@ -21,7 +21,7 @@ export function ServiceIcon({ service }: { service: Service }) {
       {icon ? (
         <Icon name={icon} size={24} />
       ) : (
-        <Text variant="section" allowFontScaling={false}>
+        <Text testID="initial" variant="section" allowFontScaling={false}>
           {service.name.charAt(0)}
         </Text>
       )}

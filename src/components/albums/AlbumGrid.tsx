@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useIsRowStacked } from '../../hooks/useScaledWindowWidth';
 import type { PagedList } from '../../hooks/usePagedList';
 import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
@@ -50,6 +51,7 @@ export function AlbumGrid({ list, accountId, empty, header }: AlbumGridProps) {
 function AlbumCard({ album }: { album: Album }) {
   const navigation = useAppNavigation();
   const title = getDisplayTitle(album);
+  const titleLineCount = useIsRowStacked() ? 2 : 1;
   const countText = album.count === null ? '' : formatCount(album.count, 'photo');
   return (
     <View className="px-1.5 pt-3">
@@ -57,7 +59,9 @@ function AlbumCard({ album }: { album: Album }) {
         testID="album-card"
         target={album}
         label={countText ? `${title}, ${countText}` : title}
-        onPress={() => navigation.push('Album', { accountId: album.accountId, albumId: album.id })}
+        onPress={() =>
+          navigation.push('Album', { accountId: album.accountId, albumId: album.id, title })
+        }
       >
         <Thumbnail
           url={album.coverUrl}
@@ -66,7 +70,7 @@ function AlbumCard({ album }: { album: Album }) {
           icon="albums-outline"
           className="aspect-[4/3] rounded-2xl"
         />
-        <Text variant="strong" numberOfLines={1} className="pt-2">
+        <Text variant="strong" numberOfLines={titleLineCount} className="pt-2">
           {title}
         </Text>
         <Text variant="secondary">{countText}</Text>

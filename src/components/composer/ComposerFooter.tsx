@@ -25,7 +25,7 @@ type ComposerFooterProps = {
 export function ComposerFooter(props: ComposerFooterProps) {
   const { draft, photos, account, isStaging, error, onSubmit } = props;
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
+    <View className="gap-2 border-t border-border px-4 py-3">
       <ExpiredAccountBanner
         accountId={account.id}
         message={`Uploads to ${account.displayName} wait until you sign in.`}

@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorToken } from '../../config/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+/** That of secondary text. The icon is centred on the first line. */
+const LINE_HEIGHT = 19;
 
 type NoteProps = { text: string; icon?: IconName; color?: ColorToken };
 
@@ -11,9 +14,10 @@ export function Note({
   icon = 'information-circle-outline',
   color = 'secondary',
 }: NoteProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row gap-1.5">
-      <View className="pt-px">
+      <View className="justify-center" style={{ height: LINE_HEIGHT * fontScale }}>
         <Icon name={icon} size={16} color={color} />
       </View>
       <Text variant="secondary" className="flex-1">

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useStagingProgress } from '../../hooks/composer/useComposerDraft';
 import type { ComposerDraft } from '../../services/composer/composerDraft';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatNumber } from '../../utils/formatNumber';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -12,6 +13,7 @@ type StagingProgressViewProps = { draft: ComposerDraft; hasRemovableSource: bool
 
 export function StagingProgressView({ draft, hasRemovableSource }: StagingProgressViewProps) {
   const progress = useStagingProgress(draft);
+  useAnnouncement('Copying photos');
   if (!progress) return null;
   const { queuedCount, totalCount } = progress;
   const currentNumber = Math.min(queuedCount + 1, totalCount);

@@ -15,7 +15,7 @@ import type { GridRow } from '../../utils/gridRows';
 import { TILE_GAP } from '../../utils/justifiedRows';
 import { PagedListView } from '../lists/PagedListView';
 import type { EmptyStateProps } from '../ui/EmptyState';
-import { Text } from '../ui/Text';
+import { MAX_FONT_SCALES, Text } from '../ui/Text';
 import { GridSkeleton } from './GridSkeleton';
 import { PhotoTile } from './PhotoTile';
 
@@ -82,7 +82,12 @@ const getRowKind = (row: GridRow): string => row.kind;
 function GridRowView({ row, onPress }: { row: GridRow; onPress: (photo: Photo) => void }) {
   if (row.kind === 'month') {
     return (
-      <Text role="heading" variant="strong" className="px-4 pb-2.5 pt-3.5">
+      <Text
+        role="heading"
+        variant="strong"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.section}
+        className="px-4 pb-2.5 pt-3.5"
+      >
         {row.title}
       </Text>
     );

@@ -29,7 +29,9 @@ export function GroupList({ source, empty, header }: GroupListProps) {
             leading={<Avatar name={group.name} url={group.iconUrl} size={52} />}
             title={group.name}
             subtitle={formatGroupSummary(group)}
-            onPress={() => navigation.push('Group', { accountId, groupId: group.id })}
+            onPress={() =>
+              navigation.push('Group', { accountId, groupId: group.id, title: group.name })
+            }
           />
         </View>
       )}

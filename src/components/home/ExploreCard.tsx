@@ -5,6 +5,7 @@ import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useThemeColors } from '../../hooks/useThemeColors';
 import type { Photo } from '../../types/api';
 import { PhotoImage } from '../photos/PhotoImage';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const SUBTITLE = 'Today’s most interesting photos';
@@ -29,6 +30,9 @@ export function ExploreCard({ cover, onPress }: ExploreCardProps) {
       className="mx-4 justify-end overflow-hidden rounded-2xl bg-toast active:opacity-80"
       style={{ minHeight: height }}
     >
+      <View className="absolute right-4 top-4 opacity-30">
+        <Icon name="compass-outline" size={72} color="white" />
+      </View>
       {cover && <PhotoImage photo={cover} width={width} height={height} />}
       <LinearGradient
         colors={[`${colors.black}00`, `${colors.black}B8`]}

@@ -8,6 +8,7 @@ import type { Photo } from '../../types/api';
 import { getDisplayTitle } from '../../utils/titles';
 import { PhotoImage } from '../photos/PhotoImage';
 import { StackablePressable } from '../stack/StackablePressable';
+import { Banner } from '../ui/Banner';
 import { SectionHeader } from '../ui/SectionHeader';
 import { CardRow } from './CardRow';
 
@@ -19,10 +20,11 @@ const WIDE_CARD_SIZE = 200;
 export function PopularSection({ excludedPhoto }: { excludedPhoto?: Photo }) {
   const navigation = useAppNavigation();
   const source = useExploreSource();
-  const { items, status } = usePhotoList(source);
+  const { items, status, retry } = usePhotoList(source);
   const photos = items.filter(({ id }) => id !== excludedPhoto?.id);
   const isLoading = status === 'pending';
-  if (photos.length === 0 && !isLoading) return null;
+  const hasFailed = status === 'error';
+  if (photos.length === 0 && status === 'success') return null;
 
   return (
     <>
@@ -31,6 +33,14 @@ export function PopularSection({ excludedPhoto }: { excludedPhoto?: Photo }) {
         className="px-4"
         action={{ label: 'See all', onPress: () => navigation.push('Explore') }}
       />
+      {hasFailed && (
+        <Banner
+          tone="neutral"
+          message="Today’s photos didn’t load."
+          action={{ label: 'Try again', onPress: retry }}
+          className="mx-4"
+        />
+      )}
       <CardRow>
         {isLoading && Array.from({ length: CARD_COUNT }, (_, index) => <Card key={index} />)}
         {photos.slice(0, CARD_COUNT).map((photo) => (

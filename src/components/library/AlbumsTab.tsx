@@ -33,7 +33,7 @@ export function AlbumsTab({ accountId }: { accountId: string }) {
 
   return (
     <View className="flex-1">
-      {pagedList.items.length > 0 && (
+      {(pagedList.items.length > 0 || pagedList.status === 'pending') && (
         <View className="px-4 pb-1 pt-3">
           <SearchField
             label="Filter albums by name"

@@ -49,7 +49,6 @@ export function LibraryHeader({
       role="heading"
       variant={onBack ? 'section' : 'title'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.5}
       className="shrink"
     >
       {account.displayName}

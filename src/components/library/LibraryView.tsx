@@ -6,13 +6,13 @@ import { useServiceInfo } from '../../hooks/accounts/useServiceInfo';
 import type { RemotePhotoSource } from '../../services/photos/photoSource';
 import type { Account } from '../../types/api';
 import { getNextMonthStart } from '../../utils/months';
-import { PhotoGrid } from '../grid/PhotoGrid';
 import { StatusBanners } from '../lists/StatusBanners';
 import { CategoryTabs } from '../ui/CategoryTabs';
-import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { AlbumsTab } from './AlbumsTab';
 import { ContactsTab } from './ContactsTab';
+import { FavouritesTab } from './FavouritesTab';
 import { GroupsTab } from './GroupsTab';
 import { LibraryHeader } from './LibraryHeader';
 import { listTabs, type LibraryTab } from './libraryTabs';
@@ -23,12 +23,6 @@ type LibraryViewProps = {
   /** Omitted beside the sources sidebar, as is `onSwitchAccount`. */
   onBack?: () => void;
   onSwitchAccount?: (accountId: string) => void;
-};
-
-const NO_FAVOURITES: EmptyStateProps = {
-  icon: 'heart-outline',
-  title: 'No favourites yet',
-  message: 'Open someone’s photo and choose Favourite to keep it here.',
 };
 
 /** Everything that one account holds, in the tabs that its service has. */
@@ -71,7 +65,7 @@ function AccountLibrary({ account, onBack, onSwitchAccount }: AccountLibraryProp
       {source?.kind === 'photos' && (
         <PhotosTab account={account} source={source} month={month} onMonthChange={setMonth} />
       )}
-      {source?.kind === 'favourites' && <PhotoGrid source={source} empty={NO_FAVOURITES} />}
+      {source?.kind === 'favourites' && <FavouritesTab source={source} />}
       {source?.kind === 'contacts' && <ContactsTab accountId={accountId} source={source} />}
       {tab === 'albums' && <AlbumsTab accountId={accountId} />}
       {tab === 'groups' && <GroupsTab accountId={accountId} />}

@@ -1,17 +1,20 @@
 import type { Album } from '../../types/api';
 import { formatCount } from '../../utils/formatNumber';
+import { joinSummary } from '../../utils/summaries';
 import { getDisplayTitle } from '../../utils/titles';
 import { Thumbnail } from '../photos/Thumbnail';
 import { ListRow } from '../ui/ListRow';
 
 type AlbumRowProps = {
   album: Album;
-  role: 'checkbox' | 'radio';
-  isChecked: boolean;
+  /** Follows the photo count. */
+  note?: string;
+  role?: 'checkbox' | 'radio';
+  isChecked?: boolean;
   onPress: () => void;
 };
 
-export function AlbumRow({ album, ...props }: AlbumRowProps) {
+export function AlbumRow({ album, note, ...props }: AlbumRowProps) {
   return (
     <ListRow
       leading={
@@ -24,7 +27,7 @@ export function AlbumRow({ album, ...props }: AlbumRowProps) {
         />
       }
       title={getDisplayTitle(album)}
-      subtitle={album.count === null ? undefined : formatCount(album.count, 'photo')}
+      subtitle={joinSummary([album.count !== null && formatCount(album.count, 'photo'), note])}
       {...props}
     />
   );

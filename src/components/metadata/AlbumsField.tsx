@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { AlbumPicker } from './AlbumPicker';
-import { FieldError } from './FieldError';
+import { FieldError } from '../ui/FieldError';
 
 export function AlbumsField({
   control,

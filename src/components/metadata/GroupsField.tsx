@@ -12,7 +12,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { FieldError } from './FieldError';
+import { FieldError } from '../ui/FieldError';
 
 type GroupsFieldProps = {
   control: MetadataControl;

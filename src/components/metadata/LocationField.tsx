@@ -9,7 +9,7 @@ import { LocationPicker } from '../map/LocationPicker';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { FieldError } from './FieldError';
+import { FieldError } from '../ui/FieldError';
 
 type LocationFieldProps = {
   value: LocationChoice;

@@ -8,7 +8,7 @@ import type { Privacy } from '../../types/api';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { FieldError } from './FieldError';
+import { FieldError } from '../ui/FieldError';
 
 const LABEL = 'Who can see this';
 const PRIVACY_ICONS: Record<Privacy, IconName> = {

@@ -46,7 +46,7 @@ function AlbumPicker({ onSelect }: Pick<AlbumPickerSheetProps, 'onSelect'>) {
           url={null}
           accountId={null}
           icon="layers-outline"
-          className="h-14 w-14 rounded-xl"
+          className="h-12 w-12 rounded-xl"
         />
       }
       title="Stack"

@@ -13,7 +13,12 @@ export function RecentSearchList({ searches, onSelect, onClear }: RecentSearchLi
     <>
       <SectionHeader
         title="Recent"
-        action={{ label: 'Clear', accessibilityLabel: 'Clear recent searches', onPress: onClear }}
+        action={{
+          label: 'Clear',
+          accessibilityLabel: 'Clear recent searches',
+          isImmediate: true,
+          onPress: onClear,
+        }}
       />
       {searches.map((text) => (
         <ListRow

@@ -8,7 +8,7 @@ import { getRowShift, useDragReorder, type DragReorder } from '../../hooks/useDr
 import type { StackItem } from '../../services/stack/stackItem';
 import { getStackEntries, type StackEntry, type StackItemEntry } from '../../utils/stackEntries';
 import { ListCell } from '../lists/ListCell';
-import { Text } from '../ui/Text';
+import { MAX_FONT_SCALES, Text } from '../ui/Text';
 import { DragHandle } from './DragHandle';
 import { StackItemSummary } from './StackItemSummary';
 import { StackRow } from './StackRow';
@@ -22,7 +22,7 @@ export function StackList({ items }: { items: StackItem[] }) {
   // Dragging relies on known heights, so they follow the text size instead of being measured.
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.round(Math.max(78, 44 * fontScale + 14));
-  const headingHeight = Math.round(26 * fontScale + 24);
+  const headingHeight = Math.round(26 * Math.min(fontScale, MAX_FONT_SCALES.section) + 24);
 
   const entries = useMemo(
     () => getStackEntries(items, { rowHeight, headingHeight }),

@@ -15,6 +15,7 @@ export function Avatar({ name, url, size = 44 }: AvatarProps) {
       style={{ width: size, height: size }}
     >
       <Text
+        testID="initial"
         variant="strong"
         color="on-highlight"
         allowFontScaling={false}
@@ -30,6 +31,7 @@ export function Avatar({ name, url, size = 44 }: AvatarProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
+      <View className="absolute inset-0 rounded-full border border-primary/10" />
     </View>
   );
 }

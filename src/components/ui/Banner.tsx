@@ -1,5 +1,7 @@
 import { Pressable, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsRowStacked } from '../../hooks/useScaledWindowWidth';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -25,26 +27,29 @@ export function Banner({
   className = '',
 }: BannerProps) {
   const { className: toneClassName, color } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
+  const isStacked = useIsRowStacked();
   return (
     <View
-      aria-live="polite"
       className={`min-h-11 flex-row items-center gap-2.5 rounded-xl px-3 ${toneClassName} ${className}`}
     >
       <Icon name={icon} size={20} color={color} />
-      <Text variant="secondary" color={color} className="flex-1 py-2.5">
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={action.onPress}
-          className="min-h-11 max-w-[45%] justify-center active:opacity-60"
-        >
-          <Text variant="label" color={color} className="font-semibold">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <View className={`flex-1 ${isStacked ? 'items-start' : 'flex-row items-center gap-2.5'}`}>
+        <Text variant="secondary" color={color} className={`py-2.5 ${isStacked ? '' : 'flex-1'}`}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className={`min-h-11 justify-center active:opacity-60 ${isStacked ? '-mt-2.5 mb-1' : 'max-w-[50%]'}`}
+          >
+            <Text variant="label" color={color} className="font-semibold">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

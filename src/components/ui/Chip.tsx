@@ -29,7 +29,7 @@ export function Chip({
   const color = isSelected ? 'background' : 'primary';
   const pill = (
     <View
-      className={`min-h-[34px] flex-row items-center gap-1.5 rounded-full px-3 ${isSelected ? 'bg-primary' : 'bg-surface'}`}
+      className={`min-h-[34px] flex-row items-center gap-1.5 rounded-full px-3 py-0.5 ${isSelected ? 'bg-primary' : 'bg-surface'}`}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="label" color={color} numberOfLines={1} className="shrink">
@@ -39,7 +39,7 @@ export function Chip({
     </View>
   );
 
-  if (!onPress) return <View className="min-h-11 max-w-full justify-center">{pill}</View>;
+  if (!onPress) return <View className="min-h-11 max-w-full justify-center py-1">{pill}</View>;
 
   return (
     <Pressable
@@ -48,7 +48,7 @@ export function Chip({
       aria-checked={role === 'radio' ? isSelected : undefined}
       disabled={isDisabled}
       onPress={onPress}
-      className={`min-h-11 max-w-full justify-center active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 max-w-full justify-center py-1 active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
     >
       {pill}
     </Pressable>

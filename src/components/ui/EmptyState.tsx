@@ -1,8 +1,11 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In a shorter window, such as a phone's in landscape, the icon would push the action out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 480;
 
 export type EmptyStateProps = {
   icon: IconName;
@@ -12,15 +15,18 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <ScrollView
-      contentContainerClassName="grow items-center justify-center px-8 py-8"
+      contentContainerClassName="grow items-center justify-center px-8 py-4"
       keyboardShouldPersistTaps="handled"
     >
-      <View className="h-20 w-20 items-center justify-center rounded-full bg-surface">
-        <Icon name={icon} size={36} color="secondary" />
-      </View>
-      <Text role="heading" variant="section" className="pt-5 text-center">
+      {hasIcon && (
+        <View className="mb-5 h-20 w-20 items-center justify-center rounded-full bg-surface">
+          <Icon name={icon} size={36} color="secondary" />
+        </View>
+      )}
+      <Text role="heading" variant="section" className="text-center">
         {title}
       </Text>
       <Text color="secondary" className="max-w-sm pt-1.5 text-center">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 type FieldFrameProps = { label: string; error?: string; isFocused?: boolean; children: ReactNode };
@@ -14,11 +15,7 @@ export function FieldFrame({ label, error, isFocused = false, children }: FieldF
         <Text variant="caption">{label}</Text>
         {children}
       </View>
-      {error ? (
-        <Text role="alert" variant="secondary" color="danger" className="px-1">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} className="px-1" />
     </View>
   );
 }

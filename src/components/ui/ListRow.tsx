@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsRowStacked } from '../../hooks/useScaledWindowWidth';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -53,6 +54,8 @@ export function ListRow(props: ListRowProps) {
 function ListRowContent(props: ListRowProps) {
   const { title, subtitle, value, icon, leading, trailing } = props;
   const color = props.isDestructive ? 'danger' : 'primary';
+  const isValueBelow = useIsRowStacked() && !subtitle;
+  const secondLine = isValueBelow ? value : subtitle;
   return (
     <>
       {leading ?? (icon && <Icon name={icon} color={color} />)}
@@ -60,9 +63,9 @@ function ListRowContent(props: ListRowProps) {
         <Text variant={leading ? 'strong' : 'body'} color={color} numberOfLines={2}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {secondLine ? <Text variant="secondary">{secondLine}</Text> : null}
       </View>
-      {value ? (
+      {value && !isValueBelow ? (
         <Text variant="secondary" numberOfLines={1} className="max-w-[45%]">
           {value}
         </Text>

@@ -24,7 +24,6 @@ export function ScreenHeader({ title, onBack, onClose, children }: ScreenHeaderP
         role="heading"
         variant={isLarge ? 'title' : 'section'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
         className="flex-1 pr-2"
       >
         {title}

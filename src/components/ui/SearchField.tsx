@@ -43,6 +43,7 @@ export function SearchField({
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit?.(value)}
         readOnly={isDisabled}
+        aria-disabled={isDisabled}
         maxLength={MAX_SEARCH_TEXT_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"

@@ -5,7 +5,13 @@ import { Text } from './Text';
 
 type SectionHeaderProps = {
   title: string;
-  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
+  action?: {
+    label: string;
+    accessibilityLabel?: string;
+    /** Omits the chevron, which promises another screen. */
+    isImmediate?: boolean;
+    onPress: () => void;
+  };
   className?: string;
 };
 
@@ -23,7 +29,7 @@ export function SectionHeader({ title, action, className = '' }: SectionHeaderPr
           className="min-h-11 min-w-11 flex-row items-center justify-end gap-0.5 active:opacity-60"
         >
           <Text variant="secondary">{action.label}</Text>
-          <Icon name="chevron-forward" size={14} color="secondary" />
+          {!action.isImmediate && <Icon name="chevron-forward" size={14} color="secondary" />}
         </Pressable>
       )}
     </View>

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetModalProps,
@@ -12,10 +13,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, PAGE_PADDING } from '../../config/theme';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 const LIST_SNAP_POINTS = ['92%'];
+const BACKDROP_ACTIONS = [{ name: 'activate' }];
+
+/** The library's defaults would group a sheet or a backdrop into one element for screen readers. */
+export const UNGROUPED_ACCESSIBILITY_PROPS = {
+  accessible: false,
+  accessibilityRole: 'none',
+  accessibilityLabel: null,
+} as const;
 
 type SheetProps = {
   isOpen: boolean;
@@ -46,10 +57,18 @@ export function Sheet({
   const modalProps = useModalProps(isOpen, onClose);
   const insets = useSafeAreaInsets();
   const paddingBottom = useKeyboardHeight() + insets.bottom;
+  const { isCovered } = useSheetRegistration(isOpen);
+  useAnnouncement(isOpen ? title : undefined);
 
+  const dialogProps = {
+    role: 'dialog',
+    'aria-label': title,
+    'aria-hidden': isCovered,
+    onAccessibilityEscape: onClose,
+  } as const;
   const header = (
     <View className="min-h-11 flex-row items-center justify-between gap-3 pb-1">
-      <Text role="heading" variant="section" className="shrink">
+      <Text role="heading" variant="section" numberOfLines={3} className="shrink">
         {title}
       </Text>
       {headerRight}
@@ -59,21 +78,21 @@ export function Sheet({
   return (
     <BottomSheetModal
       {...modalProps}
+      backdropComponent={isCovered ? Backdrop : BackdropWithCloseButton}
       enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!hasList}
       snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
       topInset={insets.top + PAGE_PADDING}
     >
       {hasList ? (
-        <View role="dialog" aria-label={title} className="flex-1 px-4" style={{ paddingBottom }}>
+        <View {...dialogProps} className="flex-1 px-4" style={{ paddingBottom }}>
           {header}
           {children}
         </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
-            role="dialog"
-            aria-label={title}
+            {...dialogProps}
             className="px-4"
             style={{ paddingBottom: paddingBottom + PAGE_PADDING }}
           >
@@ -107,27 +126,40 @@ function useModalProps(isOpen: boolean, onClose: () => void) {
       isPresented.current = false;
       if (wasDismissedByUser) onClose();
     },
-    // The default groups the whole sheet into one element for screen readers.
-    accessible: false,
-    accessibilityRole: 'none',
-    accessibilityLabel: null,
+    ...UNGROUPED_ACCESSIBILITY_PROPS,
     stackBehavior: 'push',
     style: { marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) },
-    backdropComponent: SheetBackdrop,
     backgroundComponent: SheetBackground,
     handleComponent: SheetHandle,
   };
   return { ...props, ref };
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: BottomSheetBackdropProps & { children?: ReactNode }) {
   return (
     <BottomSheetBackdrop
       {...props}
+      {...UNGROUPED_ACCESSIBILITY_PROPS}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      accessibilityLabel="Close sheet"
     />
+  );
+}
+
+/** Without an `activate` action a screen reader taps the centre, which a tall sheet covers. */
+function BackdropWithCloseButton(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  return (
+    <Backdrop {...props}>
+      <View
+        accessible
+        role="button"
+        aria-label="Close sheet"
+        accessibilityActions={BACKDROP_ACTIONS}
+        onAccessibilityAction={() => close()}
+        className="flex-1"
+      />
+    </Backdrop>
   );
 }
 

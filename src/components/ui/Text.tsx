@@ -23,6 +23,9 @@ const COLOR_CLASSES = {
   'on-black-accent': 'text-on-black-accent',
 };
 
+/** Headings grow less than body text, as they do in the systems' own text styles. */
+export const MAX_FONT_SCALES = { title: 1.5, section: 1.7 };
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 export type TextColor = keyof typeof COLOR_CLASSES;
 
@@ -34,9 +37,13 @@ type TextProps = NativeTextProps & {
 
 export function Text({ variant = 'body', color, className = '', ...props }: TextProps) {
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondary' : 'primary';
+  const isHeading = variant === 'title' || variant === 'section';
+  // A right-to-left name would otherwise sit at the far edge, away from its subtitle.
+  const alignClassName = props.numberOfLines ? 'text-left' : '';
   return (
     <NativeText
-      className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color ?? defaultColor]} ${className}`}
+      className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color ?? defaultColor]} ${alignClassName} ${className}`}
+      maxFontSizeMultiplier={isHeading ? MAX_FONT_SCALES[variant] : undefined}
       {...props}
     />
   );

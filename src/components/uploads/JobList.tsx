@@ -37,6 +37,7 @@ export function JobList({ jobs, header }: { jobs: UploadJob[]; header: ReactElem
             action={{
               label: 'Clear',
               accessibilityLabel: 'Clear finished uploads',
+              isImmediate: true,
               onPress: clearSettledJobs,
             }}
           />

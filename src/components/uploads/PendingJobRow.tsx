@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useQueueActions } from '../../hooks/uploads/useQueueActions';
 import { useStagedFileUri } from '../../hooks/uploads/useStagedFileUri';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { getJobTitle } from '../../services/uploads/describeUploads';
 import type { UploadJob } from '../../services/uploads/uploadJob';
 import { IconButton } from '../ui/IconButton';
@@ -9,10 +10,14 @@ import { Text } from '../ui/Text';
 import { JobStatus } from './JobStatus';
 import { LocalThumbnail } from './LocalThumbnail';
 
+/** In a narrower window, two buttons side by side leave an error message a few words per line. */
+const MIN_WIDTH_FOR_BUTTON_ROW = 360;
+
 export function PendingJobRow({ job }: { job: UploadJob }) {
   const { retryJob, cancelJob } = useQueueActions();
   const uri = useStagedFileUri(job);
   const title = getJobTitle(job);
+  const hasButtonRow = useScaledWindowWidth() >= MIN_WIDTH_FOR_BUTTON_ROW;
 
   return (
     <View className="flex-row items-center gap-3 py-1.5">
@@ -23,7 +28,7 @@ export function PendingJobRow({ job }: { job: UploadJob }) {
         </Text>
         <JobStatus key={job.retryAt} job={job} />
       </View>
-      <View className="flex-row gap-1">
+      <View className={hasButtonRow ? 'flex-row gap-1' : ''}>
         {job.state === 'failed' && (
           <IconButton icon="refresh" label={`Retry ${title}`} onPress={() => retryJob(job.id)} />
         )}

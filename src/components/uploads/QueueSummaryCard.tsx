@@ -24,7 +24,7 @@ export function QueueSummaryCard({ onCancelAll }: { onCancelAll: () => void }) {
           name={QUEUE_STATUS_ICONS[summary.status]}
           color={summary.status === 'failed' ? 'danger' : 'accent'}
         />
-        <Text variant="strong" aria-live="polite" className="flex-1">
+        <Text variant="strong" className="flex-1">
           {describeQueueStatus(summary)}
         </Text>
       </View>

@@ -25,6 +25,8 @@ import { ViewerControls } from './ViewerControls';
 
 /** The controls have faded out once a dismissal drag is this far along. */
 const CONTROLS_FADE_PROGRESS = 0.2;
+/** Between the photo and the info sheet below it. */
+const INFO_SHEET_GAP = 8;
 
 export type PhotoViewerProps = {
   source: PhotoSource;
@@ -81,7 +83,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
           dragY={dragY}
           infoFrame={{
             top: insets.top + TOP_BAR_HEIGHT,
-            bottom: layout.viewport.height - layout.infoSheetHeight,
+            bottom: layout.viewport.height - layout.infoSheetHeight - INFO_SHEET_GAP,
             sheetIndex,
           }}
           isInfoSheetOpen={isSheetOpen}

@@ -38,6 +38,7 @@ export function ViewerActions(props: ViewerActionsProps) {
         label={isInStack ? 'In stack' : 'Add to stack'}
         icon={isInStack ? 'layers' : 'layers-outline'}
         isHighlighted={isInStack}
+        isWide
         onPress={() => addToStack(photo)}
       />
       <Action label="Share" icon="share-outline" onPress={props.onShare} />
@@ -78,6 +79,8 @@ type ActionProps = {
   icon: IconName;
   isHighlighted?: boolean;
   isExpanded?: boolean;
+  /** Keeps a long label on one line in a narrow window. */
+  isWide?: boolean;
   /** Dims the action, and replaces it with a toast that gives this reason. */
   unavailableReason?: string;
   onPress: () => void;
@@ -88,6 +91,7 @@ function Action({
   icon,
   isHighlighted,
   isExpanded,
+  isWide,
   unavailableReason,
   onPress,
 }: ActionProps) {
@@ -99,7 +103,7 @@ function Action({
       aria-label={label}
       aria-expanded={isExpanded}
       onPress={unavailableReason ? () => showToast(unavailableReason) : onPress}
-      className={`min-h-14 flex-1 items-center gap-0.5 pt-2 active:opacity-60 ${unavailableReason ? 'opacity-50' : ''}`}
+      className={`min-h-14 items-center gap-0.5 pt-2 active:opacity-60 ${isWide ? 'flex-[1.25]' : 'flex-1'} ${unavailableReason ? 'opacity-50' : ''}`}
     >
       <Icon name={icon} size={24} color={color} />
       <Text variant="caption" color={color} maxFontSizeMultiplier={1.2} className="text-center">

@@ -21,7 +21,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<'Album'>) {
     [accountId, albumId],
   );
   const listStatus = usePhotoList(source).status;
-  const title = query.data ? getDisplayTitle(query.data) : 'Album';
+  const title = query.data ? getDisplayTitle(query.data) : (route.params.title ?? 'Album');
 
   return (
     <Screen>

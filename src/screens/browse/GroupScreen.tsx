@@ -23,7 +23,10 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>) {
 
   return (
     <Screen>
-      <ScreenHeader title={query.data?.name ?? 'Group'} onBack={navigation.goBack}>
+      <ScreenHeader
+        title={query.data?.name ?? route.params.title ?? 'Group'}
+        onBack={navigation.goBack}
+      >
         <SlideshowButton source={source} />
       </ScreenHeader>
       <StatusBanners accountId={accountId} />

@@ -30,7 +30,8 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
     [accountId, personId],
   );
   const photoList = usePhotoList(source);
-  const title = query.data?.name ?? photoList.items[0]?.ownerName ?? 'Photographer';
+  const title =
+    query.data?.name ?? route.params.title ?? photoList.items[0]?.ownerName ?? 'Photographer';
 
   const header = (
     <>

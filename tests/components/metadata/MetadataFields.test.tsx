@@ -59,6 +59,7 @@ describe('albums', () => {
     await userEvent.press(
       await screen.findByRole('checkbox', { name: `Album ${index}, 0 photos` }),
     );
+    await pressButton('Done');
     await saveChanges();
 
     expect(listEdits()).toEqual([{ addAlbumIds: [`flickr:album-${index}`] }]);
@@ -106,6 +107,7 @@ describe('groups', () => {
     await pressButton('Groups, None');
 
     await userEvent.press(await screen.findByRole('checkbox', { name: /^Group 1/ }));
+    await pressButton('Done');
 
     expect(screen.queryAllByText(/^Group members will see this photo/)).toHaveLength(expectedCount);
   });

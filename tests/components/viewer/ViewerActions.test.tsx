@@ -97,6 +97,16 @@ test('a photo in the loaded Favourites list shows as a favourite in other lists'
   expect(await screen.findByRole('button', { name: 'Favourited' })).toBeOnTheScreen();
 });
 
+test('a photo opened from Favourites shows as a favourite without a request', async () => {
+  const { server } = await renderViewer({
+    data: { accounts: [account], photos: [{ ...buildPhoto(1), isFavourite: true }] },
+    source: { kind: 'favourites', accountId: account.id },
+  });
+
+  expect(queryButton('Favourited')).toBeOnTheScreen();
+  expect(server.listRequests('get', '/photos/{id}')).toEqual([]);
+});
+
 test('a failed favourite is reported and undone', async () => {
   const { server } = await renderViewer({ data: { accounts: [account] } });
   server.addFault({ kind: 'html', status: 500, path: '/photos/{id}/favourite' });

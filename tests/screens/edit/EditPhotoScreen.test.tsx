@@ -93,6 +93,7 @@ test('after a partial failure, saving again sends only the part that failed', as
   await pressButton('Albums, None');
   await changeField('Find or create an album', 'Birds');
   await pressButton('Create “Birds”');
+  await pressButton('Done');
   await pressButton('Save changes');
   await screen.findByText('Flickr refused these tags.');
 

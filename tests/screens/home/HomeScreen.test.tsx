@@ -71,3 +71,14 @@ test('Search and Upload are hidden while a social account is active', async () =
 
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(['Home', 'Stack', 'Settings']);
 });
+
+test('popular photos that failed to load can be retried', async () => {
+  await renderApp({
+    prepare: ({ server }) =>
+      server.addFault({ kind: 'html', status: 500, path: '/photos', count: 1 }),
+  });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('button', { name: 'Popular: Photo 2' })).toBeOnTheScreen();
+});

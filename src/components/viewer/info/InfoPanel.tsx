@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FORM_WIDTH, PAGE_PADDING } from '../../../config/theme';
 import { TOP_BAR_HEIGHT } from '../../../hooks/viewer/useViewerLayout';
 import type { Photo } from '../../../types/api';
-import { SheetBackground, SheetHandle } from '../../ui/Sheet';
+import { SheetBackground, SheetHandle, UNGROUPED_ACCESSIBILITY_PROPS } from '../../ui/Sheet';
 import { PhotoInfo } from './PhotoInfo';
 
 export const CLOSED_SHEET_INDEX = -1;
@@ -39,10 +39,7 @@ export function InfoSheet({ ref, photo, height, sheetIndex, onClose }: InfoSheet
       enablePanDownToClose
       animatedIndex={sheetIndex}
       onClose={onClose}
-      // The default groups the whole sheet into one element for screen readers.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
+      {...UNGROUPED_ACCESSIBILITY_PROPS}
       style={{ marginHorizontal: Math.max(0, (width - MAX_FORM_WIDTH) / 2) }}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
