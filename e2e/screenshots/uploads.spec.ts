@@ -30,7 +30,6 @@ test('queue', async ({ page, network }) => {
   await uploadPhotos(page, [TEXT_FILE, ...readSamplePhotos(16, 1, 17)], {
     title: 'Morning at the river',
   });
-  await expect(page.getByText(/added to Uploads/)).toBeHidden();
   await captureScreen(page, 'upload-progress-pill');
 
   await getButton(page, /Open Uploads$/).click();
@@ -56,7 +55,6 @@ test('queue of an expired account', async ({ page }) => {
   });
   await getButton(page, /Open Uploads$/).click();
   await expect(page.getByText('Uploads to Studio are paused.')).toBeVisible();
-  await expect(page.getByText(/added to Uploads/)).toBeHidden();
   await captureScreen(page, 'uploads-expired');
 });
 

@@ -7,26 +7,21 @@ import {
   type SimulatorControls,
 } from './simulators';
 
-export type TestOptions = { toleratedPageErrors: string[] };
-
-type Fixtures = TestOptions & {
+type Fixtures = {
   network: NetworkControls;
   /** Returns a simulator's controls. Flickr and every simulator named here are reset afterwards. */
   getSimulator: (service: SimulatedService) => SimulatorControls;
 };
 
 export const test = baseTest.extend<Fixtures>({
-  toleratedPageErrors: [[], { option: true }],
-
-  context: async ({ context, toleratedPageErrors }, use) => {
+  context: async ({ context }, use) => {
     const pageErrors: Error[] = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error()));
     await context.addInitScript((apiUrl) => (globalThis.previewApiUrl = apiUrl), API_URL);
     await use(context);
     await context.unrouteAll({ behavior: 'ignoreErrors' });
-    const errors = pageErrors.filter(({ message }) => !toleratedPageErrors.includes(message));
     expect(
-      errors.map((error) => error.stack),
+      pageErrors.map((error) => error.stack),
       'uncaught errors in the page',
     ).toEqual([]);
   },
