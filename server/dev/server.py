@@ -75,6 +75,8 @@ class DevelopmentServer(BaseApplication):
         return app
 
     def _start_simulators(self) -> str:
+        # The simulators serve plain HTTP, which Authlib otherwise accepts only on loopback.
+        os.environ["AUTHLIB_INSECURE_TRANSPORT"] = "1"
         return self._resources.enter_context(
             run_simulator_server(
                 state_directory=self._options.state_directory / SIMULATOR_DIRECTORY_NAME,

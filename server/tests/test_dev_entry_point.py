@@ -13,6 +13,7 @@ import httpx2
 import pytest
 
 from dev.database import drop_database, replace_database_name
+from lightstack.config import APP_RETURN_URL
 from tests.support.flickr_library import EXPLORE_PATH
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -27,7 +28,7 @@ def find_free_port() -> int:
 
 @contextmanager
 def run_entry_point(
-    state_directory: Path, api_port: int, **variables: str
+    state_directory: Path, api_port: int, *extra_options: str, **variables: str
 ) -> Iterator["subprocess.Popen[str]"]:
     """Real service keys are not inherited, so every connector reaches a simulator."""
     inherited_variables = {
@@ -41,7 +42,7 @@ def run_entry_point(
         f"--state-directory={state_directory}",
     ]
     with subprocess.Popen(
-        [sys.executable, "-m", "dev", *options],
+        [sys.executable, "-m", "dev", *options, *extra_options],
         cwd=SERVER_DIRECTORY,
         env=inherited_variables | variables,
         stderr=subprocess.PIPE,
@@ -81,6 +82,21 @@ def test_first_run_serves_explore_and_stops_cleanly(
     assert response.status_code == 200
     assert process.returncode == 0
     assert "Traceback" not in error_output
+
+
+def test_sign_in_starts_with_a_public_host_that_is_not_loopback(
+    tmp_path: Path, missing_database_url: str, http_client: httpx2.Client
+) -> None:
+    port = find_free_port()
+    api_url = f"http://127.0.0.1:{port}"
+    # 0.0.0.0 reaches this machine without being a loopback address, as a LAN address does.
+    option = "--public-host=0.0.0.0"
+    with run_entry_point(tmp_path, port, option, DATABASE_URL=missing_database_url):
+        wait_for_response(http_client, f"{api_url}/health")
+        body = {"service": "flickr", "returnUrl": APP_RETURN_URL}
+        response = http_client.post(f"{api_url}/accounts/link/start", json=body)
+
+    assert response.json()["authorizeUrl"].startswith("http://0.0.0.0:")
 
 
 def test_unreachable_postgresql_is_one_sentence(tmp_path: Path, closed_port: int) -> None:
