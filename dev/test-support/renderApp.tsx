@@ -43,7 +43,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   return launchApp(environment, options);
 }
 
-export async function launchApp(
+async function launchApp(
   environment: TestEnvironment,
   { route, window = PHONE_WINDOW }: LaunchOptions = {},
 ): Promise<RenderedApp> {

@@ -6,7 +6,6 @@ export type Account = Schemas['Account'];
 export type Album = Schemas['Album'];
 export type Capabilities = Schemas['Capabilities'];
 export type Contact = Schemas['Contact'];
-export type ErrorBody = Schemas['Error'];
 export type Group = Schemas['Group'];
 export type Person = Schemas['Person'];
 export type Photo = Schemas['Photo'];

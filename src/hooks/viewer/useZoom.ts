@@ -26,7 +26,7 @@ function setZoom(values: ZoomValues, zoom: Zoom): void {
   values.y.set(zoom.y);
 }
 
-export function animateZoom(values: ZoomValues, zoom: Zoom): void {
+function animateZoom(values: ZoomValues, zoom: Zoom): void {
   'worklet';
   values.scale.set(withTiming(zoom.scale, ZOOM_TIMING));
   values.x.set(withTiming(zoom.x, ZOOM_TIMING));

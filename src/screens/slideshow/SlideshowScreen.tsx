@@ -16,12 +16,15 @@ export function SlideshowScreen({ route, navigation }: ScreenProps<'Slideshow'>)
   const hasExternalDisplay = useExternalDisplay(slideshow.slide?.image);
   // Deactivation rejects on Android when the activity has already been destroyed.
   useKeepAwake('slideshow', { suppressDeactivateWarnings: true });
-  const close = (): void => navigation.goBack();
+  const closeSlideshow = (): void => navigation.goBack();
 
-  if (list.items.length === 0) return <ListFallback list={list} source={source} onClose={close} />;
+  if (list.items.length === 0)
+    return <ListFallback list={list} source={source} onClose={closeSlideshow} />;
 
   const index = list.items.findIndex((photo) => photo.id === slideshow.slide?.photo.id);
   const positionLabel = index >= 0 ? formatPosition(index, list) : undefined;
   const SlideshowView = hasExternalDisplay ? SlideshowRemote : FullScreenSlideshow;
-  return <SlideshowView slideshow={slideshow} positionLabel={positionLabel} onClose={close} />;
+  return (
+    <SlideshowView slideshow={slideshow} positionLabel={positionLabel} onClose={closeSlideshow} />
+  );
 }

@@ -13,7 +13,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
   const { photo, index, selectIndex } = useCurrentPhoto(list, photoId);
   const reportViewedPhoto = useReportViewedPhoto();
   const currentPhotoId = photo?.id;
-  const close = (): void => navigation.goBack();
+  const closeViewer = (): void => navigation.goBack();
 
   useEffect(
     () =>
@@ -23,7 +23,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
     [navigation, reportViewedPhoto, source, currentPhotoId],
   );
 
-  if (!photo) return <ListFallback list={list} source={source} onClose={close} />;
+  if (!photo) return <ListFallback list={list} source={source} onClose={closeViewer} />;
   return (
     <PhotoViewer
       source={source}
@@ -31,7 +31,7 @@ export function ViewerScreen({ route, navigation }: ScreenProps<'Viewer'>) {
       photo={photo}
       index={index}
       onIndexChange={selectIndex}
-      onClose={close}
+      onClose={closeViewer}
     />
   );
 }

@@ -6,7 +6,7 @@ import { ApiError, createTransportError, parseApiError } from './apiError';
 import { fetchWithTimeout } from './fetchWithTimeout';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
-export const ACCOUNT_REQUEST_TIMEOUT_MS = 15_000;
+const ACCOUNT_REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 

@@ -13,7 +13,7 @@ import type { Reachability } from './reachability';
 import type { StoredPages } from './storedPages';
 
 const LIMIT_KEY = 'offline/limitBytes';
-export const DEFAULT_LIMIT_BYTES = 500_000_000;
+const DEFAULT_LIMIT_BYTES = 500_000_000;
 
 /** The image library's cache can only be cleared whole, which happens past this share of the limit. */
 const MAX_IMAGE_CACHE_SHARE = 0.25;

@@ -23,8 +23,6 @@ type Dependencies = {
   reachability: Reachability;
 };
 
-export type SavedAlbums = ReturnType<typeof createSavedAlbums>;
-
 /** Downloads the albums that the user saved, one album at a time. */
 export function createSavedAlbums(dependencies: Dependencies) {
   const { cachePolicy, index, listPhotos, manifests, photoCache, reachability } = dependencies;

@@ -6,9 +6,9 @@ import { privacySchema } from '../storage/apiEnums';
 import { areTagsEqual, mergeTags, parseTags } from './tags';
 
 export const MAX_TITLE_LENGTH = 255;
-export const MAX_CAPTION_LENGTH = 10_000;
-export const MAX_TAG_LENGTH = 64;
-export const MAX_TAG_COUNT = 75;
+const MAX_CAPTION_LENGTH = 10_000;
+const MAX_TAG_LENGTH = 64;
+const MAX_TAG_COUNT = 75;
 const TAG_PREVIEW_LENGTH = 20;
 
 /** Counts code points, as the server does: `length` would count an emoji twice. */

@@ -1,7 +1,7 @@
 import { isJobPending, type UploadJob } from './uploadJob';
 import type { UploadTicket } from './uploadTransport';
 
-export const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
+const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 
 export const CONNECTION_LOST_MESSAGE = 'Connection lost.';
 export const LATE_CANCEL_NOTICE = 'This photo had already been uploaded when you cancelled.';

@@ -4,7 +4,7 @@ import type { QueueTask } from './queueTask';
 import { getBlockReason } from './queueState';
 import type { TransferRunner } from './transferRunner';
 
-export const MAX_CONCURRENT_TRANSFERS = 2;
+const MAX_CONCURRENT_TRANSFERS = 2;
 
 type Dependencies = { clock: Clock; repository: JobRepository; runner: TransferRunner };
 

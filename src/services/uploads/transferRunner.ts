@@ -6,7 +6,7 @@ import type { ProgressTracker } from './progressTracker';
 import type { UploadJob } from './uploadJob';
 import type { SendOptions, TransportResult, UploadTransport } from './uploadTransport';
 
-export const UPLOAD_STALL_TIMEOUT_MS = 120_000;
+const UPLOAD_STALL_TIMEOUT_MS = 120_000;
 
 const STALLED_MESSAGE = 'The upload stopped making progress.';
 const MISSING_FILE_MESSAGE = 'The copy of this photo is missing. Cancel it and add it again.';
