@@ -40,6 +40,14 @@ test('acceptance 10: edited tags are shown after a refresh', async ({ page }) =>
   await expect(page.getByText('heron', { exact: true })).toBeVisible();
 });
 
+test('each pasted line becomes a tag', async ({ page }) => {
+  await replaceTags(page, '');
+
+  await page.getByRole('textbox', { name: 'Tags' }).fill('New York\nSão Paulo');
+
+  await expect(getButton(page, /^Remove tag /)).toHaveText([/^New York/, /^São Paulo/]);
+});
+
 test('tags keep their spelling through two edits', async ({ page }) => {
   await replaceTags(page, 'New York, São Paulo, 東京');
   await saveChanges(page);
