@@ -5,6 +5,8 @@ const RETRY_DELAYS_MS = [10_000, 60_000, 300_000];
 
 export const CONNECTION_LOST_MESSAGE = 'Connection lost.';
 export const LATE_CANCEL_NOTICE = 'This photo had already been uploaded when you cancelled.';
+export const UNKNOWN_OUTCOME_MESSAGE =
+  'This photo may already be in your account. Check before you retry.';
 const TICKET_FAILED_MESSAGE = 'The photo could not be uploaded.';
 
 export type JobEvent =
@@ -19,7 +21,7 @@ export type JobEvent =
   | { type: 'backoff_elapsed' }
   | { type: 'retried' }
   | { type: 'cancelled' }
-  /** The identity has a new account id. Tickets are scoped to an account, so the file is resent. */
+  /** The identity has a new account id. Tickets are scoped to an account, so the job loses its own. */
   | { type: 'account_replaced'; accountId: string }
   | { type: 'thumbnail_found'; thumbUrl: string };
 
@@ -68,7 +70,7 @@ function getChanges(job: UploadJob, event: JobEvent): Partial<UploadJob> {
     case 'cancelled':
       return { state: 'cancelled', isCancelPending: job.mayHaveTicket, ...NO_ERROR };
     case 'account_replaced':
-      return { accountId: event.accountId, state: 'queued', attempts: 0, ...NO_ERROR };
+      return { ...getReassignmentChanges(job), accountId: event.accountId, attempts: 0 };
     case 'thumbnail_found':
       return { thumbUrl: event.thumbUrl };
   }
@@ -83,6 +85,13 @@ function getBackoffChanges(job: UploadJob, message: string, now: number): Partia
     isErrorTransient: true,
     retryAt: delayMs === undefined ? null : now + delayMs,
   };
+}
+
+/** The server has probably delivered a `processing` job, so a resend could create a duplicate. */
+function getReassignmentChanges(job: UploadJob): Partial<UploadJob> {
+  return job.state === 'processing'
+    ? { ...NO_ERROR, state: 'failed', error: UNKNOWN_OUTCOME_MESSAGE }
+    : { ...NO_ERROR, state: 'queued' };
 }
 
 function getTicketChanges(job: UploadJob, ticket: UploadTicket): Partial<UploadJob> {

@@ -5,6 +5,7 @@ import {
   createQueueHarness,
   type QueueHarness,
 } from '../../../dev/test-support/uploads/queueHarness';
+import { UNKNOWN_OUTCOME_MESSAGE } from '../../../src/services/uploads/jobTransitions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -107,12 +108,26 @@ describe('a failed write', () => {
 });
 
 describe('reassigning the jobs of a replaced account', () => {
-  it('sends a processing job again, because the new account has no ticket for it', async () => {
+  async function reassignProcessingJob(): Promise<void> {
     await harness.enqueuePhotos(1, { accountId: 'field-notes' });
     await harness.server.getTransfer().accept();
     harness.server.tickets.clear();
-
     await harness.queue.reassignJobs('field-notes', 'studio');
+    await flushPromises();
+  }
+
+  it('does not resend a processing job, which the service may already have', async () => {
+    await reassignProcessingJob();
+
+    await harness.relaunchApp();
+
+    expect(harness.listJobs()).toMatchObject([{ state: 'failed', error: UNKNOWN_OUTCOME_MESSAGE }]);
+  });
+
+  it('sends a processing job to the new account when the user retries it', async () => {
+    await reassignProcessingJob();
+
+    await harness.queue.retryAll();
     await flushPromises();
 
     expect(harness.server.getTransfer().job.accountId).toBe('studio');
