@@ -85,7 +85,7 @@ export async function openUploads(page: Page): Promise<void> {
 
 /** The rows of the Uploads screen whose job is done. */
 export function getDoneJobs(page: Page): Locator {
-  return getButton(page, /, uploaded, /);
+  return getButton(page, /, uploaded$/);
 }
 
 /**

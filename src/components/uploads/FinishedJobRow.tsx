@@ -43,7 +43,7 @@ export function FinishedJobRow({ job }: { job: UploadJob }) {
   return (
     <Pressable
       role="button"
-      aria-label={[getJobTitle(job), 'uploaded', text, ...notices].join(', ')}
+      aria-label={[getJobTitle(job), text, ...notices, 'uploaded'].join(', ')}
       onPress={() =>
         navigation.navigate('Viewer', { source: { kind: 'photo', accountId, photoId }, photoId })
       }
