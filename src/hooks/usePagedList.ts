@@ -4,8 +4,9 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import type { z } from 'zod';
 
 import { useServices } from '../context/ServicesContext';
@@ -84,20 +85,12 @@ export function usePagedList<Item extends { id: string }>({
   });
   const refresh = useFirstPageRefresh(queryKey, fetchValidPage);
 
-  const { hasNextPage, fetchNextPage, refetch, isFetching, isRefetchError } = query;
+  const { hasNextPage, refetch, isFetching, isRefetchError } = query;
   // A stored page can outlive its album or group.
   const data = isRefetchError && isNotFoundError(query.error) ? undefined : query.data;
   const items = getMergedItems(data?.pages ?? NO_PAGES);
   const nextPageError = query.isFetchNextPageError && !isFetching ? query.error : null;
-  const loadNextPage = useCallback(() => {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }, [hasNextPage, fetchNextPage]);
-
-  // An empty page that is not the last gives the user nothing to scroll to.
-  const isLastLoadedPageEmpty = data?.pages.at(-1)?.items.length === 0;
-  useEffect(() => {
-    if (isLastLoadedPageEmpty && !isFetching && !nextPageError) loadNextPage();
-  }, [isLastLoadedPageEmpty, isFetching, nextPageError, loadNextPage]);
+  const loadNextPage = useNextPageLoader(query, data?.pages);
 
   return {
     items,
@@ -113,6 +106,30 @@ export function usePagedList<Item extends { id: string }>({
     refreshError: isRefetchError && !isFetching ? query.error : null,
     refresh: () => refresh.mutate(),
   };
+}
+
+/**
+ * Returns the function that loads the page after `pages`. A list reports its end only once, so a
+ * request is repeated if a refetch that changed nothing has displaced it or cleared its error.
+ */
+function useNextPageLoader(query: UseInfiniteQueryResult, pages: Page<unknown>[] | undefined) {
+  const { hasNextPage, fetchNextPage, isFetching, isFetchNextPageError, dataUpdatedAt } = query;
+  const pagesAtLastRequest = useRef<typeof pages>(undefined);
+
+  const loadNextPage = useCallback(() => {
+    if (!hasNextPage) return;
+    pagesAtLastRequest.current = pages;
+    void fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, fetchNextPage, pages]);
+
+  useEffect(() => {
+    if (!pages || isFetching || isFetchNextPageError) return;
+    // An empty page that is not the last gives the user nothing to scroll to.
+    const isLastPageEmpty = pages.at(-1)?.items.length === 0;
+    if (isLastPageEmpty || pages === pagesAtLastRequest.current) loadNextPage();
+  }, [pages, dataUpdatedAt, isFetching, isFetchNextPageError, loadNextPage]);
+
+  return loadNextPage;
 }
 
 function useFirstPageRefresh<Item>(

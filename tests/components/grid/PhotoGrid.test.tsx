@@ -30,6 +30,18 @@ test('a new page renders no tile that is far from the end', async () => {
   expect(renderedCount).toBe(0);
 });
 
+test('loads the next page when the end is reached during a refetch', async () => {
+  const { services } = await renderPhotoGrid();
+
+  await act(async () => {
+    const refetch = services.queryClient.refetchQueries();
+    getGrid().props.onEndReached();
+    await refetch;
+  });
+
+  await waitFor(() => expect(screen.queryByLabelText('Loading more')).not.toBeOnTheScreen());
+});
+
 test('ignores the late layout event of a row that a refresh has removed', async () => {
   const { server } = await renderPhotoGrid();
   const cell = getGrid().queryAll(({ props }) => props.index === 3)[0];
