@@ -34,12 +34,12 @@ export function ExploreCard({ cover, onPress }: ExploreCardProps) {
         <Icon name="compass-outline" size={72} color="white" />
       </View>
       {cover && <PhotoImage photo={cover} width={width} height={height} />}
-      <LinearGradient
-        colors={[`${colors.black}00`, `${colors.black}B8`]}
-        locations={[0.4, 1]}
-        style={StyleSheet.absoluteFill}
-      />
-      <View className="p-4">
+      <View className="px-4 pb-4 pt-14">
+        <LinearGradient
+          colors={[`${colors.black}00`, `${colors.black}80`, `${colors.black}B8`]}
+          locations={[0, 0.5, 1]}
+          style={StyleSheet.absoluteFill}
+        />
         <Text variant="section" color="white">
           Explore
         </Text>
