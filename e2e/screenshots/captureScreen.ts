@@ -18,8 +18,8 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 /** Between them, these two cover both palettes and both layouts. */
 const AUDITED_VARIANTS = ['phone-390-light', 'tablet-landscape-dark'];
 
-/** Covers a new layout, sheet animations and the images' fade. */
-const SETTLE_DELAY_MS = 600;
+const LAYOUT_DELAY_MS = 500;
+const IMAGE_FADE_DELAY_MS = 200;
 const IMAGE_TIMEOUT_MS = 3000;
 const JPEG_QUALITY = 92;
 
@@ -29,7 +29,7 @@ async function applyDisplay(page: Page, { viewport, fontScale = 1 }: Display): P
   await page.setViewportSize(viewport);
   await page.evaluate((scale) => globalThis.setPreviewFontScale(scale), fontScale);
   await waitForRender(page);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
 async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
@@ -56,6 +56,7 @@ async function waitForImages(page: Page): Promise<void> {
     ]),
   );
   await Promise.race([imagesLoaded, page.waitForTimeout(IMAGE_TIMEOUT_MS)]);
+  await page.waitForTimeout(IMAGE_FADE_DELAY_MS);
 }
 
 /**

@@ -1,16 +1,14 @@
 import { type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
-import type { Page } from '../../services/api/paging';
 import { queryKeys } from '../../services/api/queryKeys';
-import type { Services } from '../../services/createServices';
+import { logCacheError } from '../../services/offline/logCacheError';
 import { systemClock } from '../../services/uploads/clock';
 import { watchFinishedUploads } from '../../services/uploads/watchFinishedUploads';
-import type { Photo } from '../../types/api';
 import { useIsOffline } from '../useIsOffline';
+import { cacheUploadedThumbnails } from './cacheUploadedThumbnails';
 
 function hasOnePage({ state }: Query): boolean {
   return (state.data as InfiniteData<unknown> | undefined)?.pages.length === 1;
@@ -33,24 +31,6 @@ async function refreshOwnLists(
   );
 }
 
-/** Downloads the thumbnails that the loaded list names, so that Uploads shows them offline too. */
-function cacheUploadedThumbnails(services: Services, accountId: string): void {
-  const { queryClient, uploadQueue, getImageRequest } = services;
-  const list = queryClient.getQueryData<InfiniteData<Page<Photo>>>(
-    queryKeys.photoList({ kind: 'photos', accountId }),
-  );
-  const urlsByPhotoId = new Map(
-    list?.pages.flatMap(({ items }) => items.map(({ id, thumbUrl }) => [id, thumbUrl])),
-  );
-  for (const job of uploadQueue.store.getState().jobs) {
-    const url = job.photoId && urlsByPhotoId.get(job.photoId);
-    if (!url || job.thumbUrl || job.accountId !== accountId) continue;
-    const { uri, headers } = getImageRequest(url, accountId);
-    void uploadQueue.setThumbnailUrl(job.id, url);
-    void Image.prefetch(uri, { cachePolicy: 'disk', headers });
-  }
-}
-
 /** Runs the queue, keeps it informed of the app's state, and refreshes lists after uploads. */
 export function useUploadQueueEffects(): void {
   const services = useServices();
@@ -71,8 +51,9 @@ export function useUploadQueueEffects(): void {
   useEffect(
     () =>
       watchFinishedUploads(uploadQueue.store, systemClock, async (accountId, isQueueActive) => {
+        const doneAt = Date.now();
         await refreshOwnLists(queryClient, accountId, isQueueActive);
-        cacheUploadedThumbnails(services, accountId);
+        await cacheUploadedThumbnails(services, accountId, doneAt).catch(logCacheError);
       }),
     [services, uploadQueue, queryClient],
   );

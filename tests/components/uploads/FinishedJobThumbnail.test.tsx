@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { buildPhotos, getOwnerFields } from '../../../dev/fake-server/records';
+import { buildAccount, buildPhotos, getOwnerFields } from '../../../dev/fake-server/records';
+import { TABLET_WINDOW } from '../../../dev/test-support/renderApp';
 import { FIELD_NOTES, renderUploadApp } from '../../../dev/test-support/uploads/renderUploadApp';
 
 const PHOTOS = buildPhotos(60, getOwnerFields(FIELD_NOTES));
@@ -35,4 +36,20 @@ test('downloads the thumbnail of a photo whose row was never shown', async () =>
 
   await waitFor(() => expect(listJobs()).toMatchObject([{ thumbUrl: PHOTOS[0]?.thumbUrl }]));
   expect(prefetch).toHaveBeenCalledWith(PHOTOS[0]?.thumbUrl, { cachePolicy: 'disk' });
+});
+
+test('finds the thumbnail when the account’s photos are not loaded', async () => {
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  // A tablet's Home loads only the active account, which is the first.
+  const { acceptUploads, enqueuePhotos, listJobs, server } = await renderUploadApp({
+    window: TABLET_WINDOW,
+    data: { accounts: [buildAccount({ displayName: 'Studio' }), FIELD_NOTES], photos: PHOTOS },
+  });
+  acceptUploads({ photoId: PHOTOS[0]?.id });
+
+  await enqueuePhotos({});
+
+  await waitFor(() => expect(listJobs()).toMatchObject([{ thumbUrl: PHOTOS[0]?.thumbUrl }]));
+  const requests = server.listRequests('get', '/photos');
+  expect(requests.filter(({ query }) => query.account === FIELD_NOTES.id)).toHaveLength(1);
 });
