@@ -5,7 +5,8 @@ import sys
 
 # A request takes the GIL again after each of its dozen socket calls. At the default of 5 ms, a
 # cached page would wait until another thread had parsed and serialised a whole service response.
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0001
+# Below 1 ms, a burst of requests spends most of its time switching between threads.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.001
 
 
 def tune_interpreter() -> None:

@@ -20,6 +20,8 @@ class _TextCollector(HTMLParser):
 
 
 def convert_html_to_text(html: str) -> str:
+    if "<" not in html and "&" not in html:
+        return html.strip()
     collector = _TextCollector()
     collector.feed(html)
     collector.close()
