@@ -2,10 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { OFFLINE } from '../dev/fake-device/network';
+import { buildAlbum, buildPhotos } from '../dev/fake-server/records';
+import { buildAlbumData } from '../dev/test-support/offline/offlineHarness';
+import { saveAlbumInApp } from '../dev/test-support/offline/screenHelpers';
 import { pressButton } from '../dev/test-support/pressButton';
 import { renderApp } from '../dev/test-support/renderApp';
 import { renderUploadApp } from '../dev/test-support/uploads/renderUploadApp';
-import { renderViewer } from '../dev/test-support/viewer';
+import { finishImageLoad, renderViewer } from '../dev/test-support/viewer';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -44,4 +47,20 @@ test('announces the end of the upload queue', async () => {
   await enqueuePhotos({});
 
   await waitFor(() => expect(announce).toHaveBeenCalledWith('No uploads left'));
+});
+
+test('announces a saved album once', async () => {
+  const app = await renderApp({ data: buildAlbumData([buildPhotos(3)]) });
+
+  await saveAlbumInApp(app, buildAlbum(1));
+
+  expect(announce.mock.calls).toEqual([['Album 1 is saved for offline']]);
+});
+
+test('announces a photo that failed to load', async () => {
+  await renderViewer();
+
+  await finishImageLoad(0, 'error');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('The full-size photo didn’t load.'));
 });

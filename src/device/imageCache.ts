@@ -3,7 +3,7 @@ export type ImageCache = {
   /** Resolves to the URI of the file that was downloaded from `url`, or null if there is none. */
   findFileUri(url: string): Promise<string | null>;
   /** Downloads images that are about to be shown. One that fails is skipped. */
-  prefetch(urls: string[]): Promise<unknown>;
+  prefetch(urls: string[], headers?: Record<string, string>): Promise<unknown>;
   getByteCount(): Promise<number>;
   clear(): Promise<void>;
 };

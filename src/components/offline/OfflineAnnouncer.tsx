@@ -1,8 +1,10 @@
+import { useDownloadAnnouncements } from '../../hooks/offline/useDownloadAnnouncements';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
-/** Announces a lost connection once; its banner is on every mounted screen. */
+/** Announces a lost connection and finished downloads once, however many screens show them. */
 export function OfflineAnnouncer() {
   useAnnouncement(useIsOffline() ? 'You’re offline' : undefined);
+  useDownloadAnnouncements();
   return null;
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { PagedList } from '../../hooks/usePagedList';
 import type { ImageLoads } from '../../hooks/viewer/useImageLoads';
@@ -22,6 +23,7 @@ type ViewerNoticeProps = {
 /** Says why the current photo, or the one after it, cannot be shown in full. */
 export function ViewerNotice(props: ViewerNoticeProps) {
   const notice = useNotice(props);
+  useAnnouncement(notice?.message);
   if (!notice) return null;
   return (
     <View className="w-full max-w-form self-center px-4 pb-3">

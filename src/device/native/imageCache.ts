@@ -14,7 +14,7 @@ export const nativeImageCache: ImageCache = {
     return path === null ? null : `file://${path}`;
   },
 
-  prefetch: (urls) => Image.prefetch(urls, 'disk'),
+  prefetch: (urls, headers) => Image.prefetch(urls, { cachePolicy: 'disk', headers }),
 
   async getByteCount() {
     const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);

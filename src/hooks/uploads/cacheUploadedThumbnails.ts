@@ -1,5 +1,4 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 
 import { FIRST_PAGE_TOKEN, getMergedItems, type Page } from '../../services/api/paging';
 import { queryKeys } from '../../services/api/queryKeys';
@@ -25,7 +24,7 @@ export async function cacheUploadedThumbnails(
   accountId: string,
   doneAt: number,
 ): Promise<void> {
-  const { uploadQueue, getImageRequest } = services;
+  const { device, uploadQueue, getImageRequest } = services;
   const jobs = uploadQueue.store
     .getState()
     .jobs.filter((job) => job.accountId === accountId && job.photoId && !job.thumbUrl);
@@ -36,7 +35,7 @@ export async function cacheUploadedThumbnails(
     const url = photos.find(({ id }) => id === job.photoId)?.thumbUrl;
     if (!url) continue;
     const { uri, headers } = getImageRequest(url, accountId);
-    void Image.prefetch(uri, { cachePolicy: 'disk', headers });
+    void device.imageCache.prefetch([uri], headers);
     await uploadQueue.setThumbnailUrl(job.id, url);
   }
 }

@@ -1,5 +1,4 @@
 import { waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 
 import { buildAccount, buildPhotos, getOwnerFields } from '../../../dev/fake-server/records';
 import { TABLET_WINDOW } from '../../../dev/test-support/renderApp';
@@ -26,8 +25,7 @@ test.each([
 });
 
 test('downloads the thumbnail of a photo whose row was never shown', async () => {
-  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
-  const { acceptUploads, enqueuePhotos, listJobs } = await renderUploadApp({
+  const { acceptUploads, device, enqueuePhotos, listJobs } = await renderUploadApp({
     data: { photos: PHOTOS },
   });
   acceptUploads({ photoId: PHOTOS[0]?.id });
@@ -35,11 +33,10 @@ test('downloads the thumbnail of a photo whose row was never shown', async () =>
   await enqueuePhotos({});
 
   await waitFor(() => expect(listJobs()).toMatchObject([{ thumbUrl: PHOTOS[0]?.thumbUrl }]));
-  expect(prefetch).toHaveBeenCalledWith(PHOTOS[0]?.thumbUrl, { cachePolicy: 'disk' });
+  expect(device.imageCache.prefetchedUrls).toEqual([PHOTOS[0]?.thumbUrl]);
 });
 
 test('finds the thumbnail when the account’s photos are not loaded', async () => {
-  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   // A tablet's Home loads only the active account, which is the first.
   const { acceptUploads, enqueuePhotos, listJobs, server } = await renderUploadApp({
     window: TABLET_WINDOW,
