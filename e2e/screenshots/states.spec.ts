@@ -164,7 +164,7 @@ for (const [state, respond] of Object.entries(RESPONDERS)) {
     });
   }
 
-  if (state === 'offline' || state === 'expired') continue;
+  if (state === 'expired') continue;
   test(`add-account, ${state}`, async ({ page, network }) => {
     await interceptRequests(page, /^\/services/, (route) => respond(route, network));
     await page.goto('/');

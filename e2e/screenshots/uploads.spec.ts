@@ -71,3 +71,20 @@ test('interrupted copy', async ({ page }) => {
   await getButton(page, 'Some photos weren’t uploaded. Open Uploads').click();
   await captureScreen(page, 'uploads-interrupted');
 });
+
+test('an uploaded photo that fails to open', async ({ page }) => {
+  await linkAccount(page, 'Flickr', 'Field Notes');
+  await uploadPhotos(page, readSamplePhotos(19), { title: 'Red hibiscus', privacy: 'Only me' });
+  await openUploads(page);
+  await page.route('**/photos/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: 'Not found.' } }),
+  );
+  await getDoneJobs(page).first().click();
+  await expect(page.getByRole('heading', { name: 'Photos', exact: true })).toBeVisible();
+  await captureScreen(page, 'viewer-list-error');
+
+  await getButton(page, 'Close').click();
+  await page.route('**/photos/*', () => {});
+  await getDoneJobs(page).first().click();
+  await captureScreen(page, 'viewer-list-loading');
+});
