@@ -51,7 +51,10 @@ function restoreTexts(): void {
 export function installFontScale(): void {
   const observer = new MutationObserver(scaleNewTexts);
   // This listener runs before those of `useWindowDimensions`, which receive the same object.
-  Dimensions.addEventListener('change', () => (Dimensions.get('window').fontScale = currentFontScale));
+  Dimensions.addEventListener(
+    'change',
+    () => (Dimensions.get('window').fontScale = currentFontScale),
+  );
 
   globalThis.setPreviewFontScale = (fontScale) => {
     currentFontScale = fontScale;

@@ -166,8 +166,8 @@ for (const [state, respond] of Object.entries(RESPONDERS)) {
 
   if (state === 'expired') continue;
   test(`add-account, ${state}`, async ({ page, network }) => {
+    await page.goto('/', { waitUntil: 'networkidle' });
     await interceptRequests(page, /^\/services/, (route) => respond(route, network));
-    await page.goto('/');
     await openAddAccount(page);
     await captureScreen(page, `add-account-${state}`);
   });
